@@ -1,0 +1,17 @@
+import type { DatabaseOperation, SqlConnection } from "@/adapters/database";
+
+export async function runInTransaction<Result>(
+  connection: SqlConnection,
+  operation: DatabaseOperation<Result>,
+): Promise<Result> {
+  await connection.executeScript("BEGIN IMMEDIATE");
+  try {
+    const result = await operation(connection);
+    await connection.executeScript("COMMIT");
+    return result;
+  } catch (error) {
+    // After SQLITE_FULL or SQLITE_IOERR, SQLite has already rolled back and ROLLBACK fails. `error` is the cause.
+    await connection.executeScript("ROLLBACK").catch(() => undefined);
+    throw error;
+  }
+}

@@ -1,0 +1,66 @@
+import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
+
+/** Lowercase letters that differ from their search form but have no Unicode decomposition. */
+const LETTER_FOLDINGS: Record<string, string> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ı: "i",
+  ς: "σ",
+};
+const FOLDED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_FOLDINGS).join("")}]`, "g");
+const APOSTROPHE_PATTERN = /[‘’‛ʼ`´′]/g;
+/** Combining marks on an ASCII letter. In other scripts a mark can make a different letter, as in й and ジ. */
+const LATIN_ACCENT_PATTERN = /([a-z])[\u0300-\u036F]+/g;
+
+/** Trims `text` and replaces each run of whitespace with one space. */
+export function collapseWhitespace(text: string): string {
+  return trimText(text).replace(/\s+/g, " ");
+}
+
+/** Trims `text` and removes NUL characters, at which SQLite's string functions stop. */
+export function trimText(text: string): string {
+  return text.replaceAll("\0", "").trim();
+}
+
+/** Returns the key under which salon, tag and polish names are equal. */
+export function getNameKey(name: string): string {
+  return collapseWhitespace(name.normalize("NFKC")).toLowerCase();
+}
+
+/** Folds case, character width, Latin accents and apostrophe style. */
+export function normalizeSearchText(text: string): string {
+  return getNameKey(text.replace(APOSTROPHE_PATTERN, "'"))
+    .normalize("NFD")
+    .replace(LATIN_ACCENT_PATTERN, "$1")
+    .replace(FOLDED_LETTER_PATTERN, (letter) => LETTER_FOLDINGS[letter] ?? letter)
+    .replace(APOSTROPHE_PATTERN, "'")
+    .normalize("NFC");
+}
+
+/** Returns the normalized, whitespace-separated terms of `query`. */
+export function getSearchTerms(query: string): string[] {
+  return [...new Set(normalizeSearchText(query).split(" "))].filter((term) => term !== "");
+}
+
+/** Returns true when `text` contains every term of `query`. */
+export function matchesSearch(text: string, query: string): boolean {
+  const normalizedText = normalizeSearchText(text);
+  return getSearchTerms(query).every((term) => normalizedText.includes(term));
+}
+
+export function exceedsLength(text: string, maxGraphemeCount: number): boolean {
+  return text.length > maxGraphemeCount && countGraphemes(text) > maxGraphemeCount;
+}
+
+export function truncateGraphemes(text: string, maxGraphemeCount: number): string {
+  return [...splitGraphemes(text)].slice(0, maxGraphemeCount).join("");
+}
+
+/** Formats an English count, such as "1 photo" or "2,000 photos". Hermes has no `Intl.PluralRules`. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
+}
