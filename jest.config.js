@@ -1,0 +1,64 @@
+const androidPreset = require("jest-expo/android/jest-preset");
+const iosPreset = require("jest-expo/ios/jest-preset");
+
+/** Tests of code that imports no React Native module. They run once, in the `node` project. */
+const NODE_TEST_PATTERN = "<rootDir>/(bench|db|dev|domain|services|test/config|test/database)/.*\\.test\\.ts$";
+const SOURCE_PATTERN = "\\.[jt]sx?$";
+const ES_MODULE_PACKAGES = "@shopify|uniwind|lodash-es|culori";
+
+const sharedConfig = {
+  testEnvironment: "<rootDir>/test/jest/environment.js",
+  modulePathIgnorePatterns: ["<rootDir>/(dist|ios|android|dev/dist)/"],
+  restoreMocks: true,
+  transformIgnorePatterns: iosPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES}|`),
+  ),
+};
+
+function createNativeProject(displayName, { watchPlugins: _, passWithNoTests: __, maxWorkers: ___, ...preset }) {
+  const [babelJest, babelOptions] = preset.transform[SOURCE_PATTERN];
+  return {
+    ...preset,
+    ...sharedConfig,
+    displayName,
+    testEnvironmentOptions: { customExportConditions: ["react-native", "require"] },
+    testMatch: ["**/*.test.ts?(x)"],
+    testPathIgnorePatterns: ["/node_modules/", NODE_TEST_PATTERN],
+    resolver: "react-native-reanimated/jest/resolver.js",
+    moduleNameMapper: { "\\.css$": "<rootDir>/test/jest/stylesheet.js", ...preset.moduleNameMapper },
+    transform: {
+      // As in Metro, React Compiler processes the app's components and hooks, and no library.
+      "^(?!.*/node_modules/).*/(app|components|hooks)/.*\\.tsx?$": [
+        babelJest,
+        { ...babelOptions, caller: { ...babelOptions.caller, supportsReactCompiler: true } },
+      ],
+      ...preset.transform,
+    },
+    setupFiles: [
+      ...preset.setupFiles,
+      "react-native-gesture-handler/jestSetup.js",
+      "@shopify/flash-list/jestSetup.js",
+      "@shopify/react-native-skia/jestSetup.js",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/jest/setup.ts", "<rootDir>/test/jest/setup-native.ts"],
+  };
+}
+
+/** @type {import("jest").Config} */
+module.exports = {
+  // The first render of a test file compiles the routes when the transform cache is empty.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: "node",
+      testEnvironmentOptions: { customExportConditions: ["node", "require"] },
+      testRegex: NODE_TEST_PATTERN.replace("<rootDir>", ""),
+      moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+      transform: { [SOURCE_PATTERN]: iosPreset.transform[SOURCE_PATTERN] },
+      setupFilesAfterEnv: ["<rootDir>/test/jest/setup.ts", "<rootDir>/test/jest/setup-node.ts"],
+    },
+    createNativeProject("ios", iosPreset),
+    createNativeProject("android", androidPreset),
+  ],
+};

@@ -1,0 +1,5 @@
+// Skia's own Jest mock imports React Native. Its headless entry point provides the same `Skia` object without it.
+jest.mock("@shopify/react-native-skia", () => {
+  const headlessSkia = require("@shopify/react-native-skia/lib/commonjs/headless");
+  return { ...headlessSkia, ...headlessSkia.getSkiaExports() };
+});

@@ -1,0 +1,35 @@
+import { randomUUID } from "node:crypto";
+import type { Adapters } from "@/adapters/adapters";
+import { createDatabase } from "@/db/database";
+import { createMemoryReminderScheduler } from "@/dev/stand-ins/memory-reminder-scheduler";
+import { createMemoryPhotoStorage } from "@/test/support/memory-photo-storage";
+import { createScriptedDialogs } from "@/test/support/scripted-dialogs";
+import { createScriptedPhotoPicker } from "@/test/support/scripted-photo-picker";
+import { openSqlJsConnection } from "@/test/support/sql-js-connection";
+import { createTestClock } from "@/test/support/test-clock";
+import { TestDatePicker } from "@/test/support/test-date-picker";
+
+async function createDefaultAdapters() {
+  const database = createDatabase(() => openSqlJsConnection());
+  await database.open();
+  const clock = createTestClock();
+  return {
+    database,
+    clock,
+    photoStorage: createMemoryPhotoStorage(clock),
+    photoPicker: createScriptedPhotoPicker(),
+    reminderScheduler: createMemoryReminderScheduler({ permission: "granted" }),
+    dialogs: createScriptedDialogs(),
+    DatePicker: TestDatePicker,
+    locale: { languageTag: "en-US", regionCode: "US", currencyCode: "USD", decimalSeparator: "." },
+    generateId: (): string => randomUUID(),
+    openSettings: jest.fn(async () => {}),
+  } satisfies Adapters;
+}
+
+export type TestAdapters = Awaited<ReturnType<typeof createDefaultAdapters>>;
+
+/** Returns adapters with an empty, migrated database, no photos, a US locale and the clock at 2025-03-10. */
+export async function createTestAdapters(overrides: Partial<Adapters> = {}): Promise<TestAdapters> {
+  return Object.assign(await createDefaultAdapters(), overrides);
+}
