@@ -1,11 +1,5 @@
 import type { PolishColor } from "@/domain/color";
-import {
-  NAIL_LENGTH_LABELS,
-  NAIL_SHAPE_LABELS,
-  type NailEntry,
-  type NailLength,
-  type NailShape,
-} from "@/domain/nail";
+import { NAIL_LENGTH_LABELS, NAIL_SHAPE_LABELS, type NailEntry, type NailLength, type NailShape } from "@/domain/nail";
 import type { Photo } from "@/domain/photo";
 
 export const MANICURE_TYPES = ["gel", "regular-polish", "acrylic", "dip", "press-on", "other"] as const;

@@ -1,0 +1,70 @@
+import type { Adapters } from "@/adapters/adapters";
+import type { DatabaseOperation, Transaction } from "@/adapters/database";
+import { deleteDraft } from "@/db/drafts";
+import { listFileNamesOfOtherOwners, listFileNamesOfOwner } from "@/db/photos";
+import { UserError } from "@/domain/errors";
+import { getPhotoFileName, getThumbnailFileName, type Photo } from "@/domain/photo";
+import { assertDiskSpace } from "@/services/disk-space";
+import { deletePhotoFiles, releasePhotoFiles } from "@/services/photo-cleanup";
+
+/**
+ * Runs `operation` and deletes the draft of the record or idea `ownerId` in one transaction. Then deletes the files
+ * that the owner or its draft used and that nothing references anymore.
+ */
+export async function commitAndReleasePhotos(
+  adapters: Pick<Adapters, "database" | "photoStorage">,
+  ownerId: string,
+  operation: DatabaseOperation<void>,
+): Promise<void> {
+  const previousFileNames = await adapters.database.write(async (transaction) => {
+    const fileNames = await listFileNamesOfOwner(transaction, ownerId);
+    await operation(transaction);
+    await deleteDraft(transaction, ownerId);
+    return fileNames;
+  });
+  await releasePhotoFiles(adapters, previousFileNames);
+}
+
+/**
+ * Saves the record or idea `owner` through `writeRows`. A photo whose file belongs to another owner is first copied
+ * to a new file, so no two owners share one. On failure the copies are deleted and the draft is kept.
+ */
+export async function commitWithPhotos(
+  adapters: Pick<Adapters, "database" | "photoStorage" | "generateId">,
+  owner: { id: string; photos: readonly Photo[] },
+  writeRows: (transaction: Transaction, photos: Photo[]) => Promise<void>,
+): Promise<void> {
+  assertDiskSpace(adapters);
+  const fileNames = owner.photos.map((photo) => photo.fileName);
+  const sharedFileNames = await adapters.database.read((transaction) =>
+    listFileNamesOfOtherOwners(transaction, owner.id, fileNames),
+  );
+  const copyFileNames = new Map([...sharedFileNames].map((name) => [name, getPhotoFileName(adapters.generateId())]));
+  const photos = owner.photos.map((photo) => ({
+    ...photo,
+    fileName: copyFileNames.get(photo.fileName) ?? photo.fileName,
+  }));
+
+  try {
+    for (const [sourceFileName, targetFileName] of copyFileNames) {
+      await copyPhotoFiles(adapters, sourceFileName, targetFileName);
+    }
+    await commitAndReleasePhotos(adapters, owner.id, (transaction) => writeRows(transaction, photos));
+  } catch (error) {
+    await deletePhotoFiles(adapters, copyFileNames.values());
+    throw error;
+  }
+}
+
+async function copyPhotoFiles(
+  { photoStorage }: Pick<Adapters, "photoStorage">,
+  sourceFileName: string,
+  targetFileName: string,
+): Promise<void> {
+  const sourceThumbnailName = getThumbnailFileName(sourceFileName);
+  if (!photoStorage.hasFile(sourceFileName) || !photoStorage.hasFile(sourceThumbnailName)) {
+    throw new UserError("One of these photos is no longer on this phone. Remove it, then save again.");
+  }
+  await photoStorage.copyFile(sourceFileName, targetFileName);
+  await photoStorage.copyFile(sourceThumbnailName, getThumbnailFileName(targetFileName));
+}

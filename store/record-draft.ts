@@ -1,0 +1,12 @@
+import { create } from "zustand";
+import type { RecordDraft, RecordDraftFields } from "@/domain/record-draft";
+
+/** The draft that the Record Editor has open, shared with the screens that it presents. */
+export const useRecordDraftStore = create<{ draft: RecordDraft | null }>(() => ({ draft: null }));
+
+/** Merges the fields that `getChanges` returns into the open draft. Does nothing when no draft is open. */
+export function updateDraftFields(getChanges: (fields: RecordDraftFields) => Partial<RecordDraftFields>): void {
+  useRecordDraftStore.setState(({ draft }) => ({
+    draft: draft && { ...draft, fields: { ...draft.fields, ...getChanges(draft.fields) } },
+  }));
+}
