@@ -1,0 +1,23 @@
+import "@/globals.css";
+import type { ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { RootStack } from "@/components/app/root-stack";
+import { StartupGate } from "@/components/app/startup-gate";
+
+export { CrashScreen as ErrorBoundary } from "@/components/app/crash-screen";
+
+/** A screen that a link or a notification opens has the tabs beneath it. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function RootLayout(): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <StartupGate>
+          <RootStack />
+        </StartupGate>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,31 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { type ReactNode, useEffect } from "react";
+import { useUniwind } from "uniwind";
+import { useThemeColor } from "@/components/ui/theme";
+
+/** A route's group directory decides how it is presented. */
+function getPresentation(routeName: string): "modal" | "fullScreenModal" | undefined {
+  if (routeName.startsWith("(modal)")) {
+    return "modal";
+  }
+  return routeName.startsWith("(full-screen)") ? "fullScreenModal" : undefined;
+}
+
+export function RootStack(): ReactNode {
+  const baseTheme = useUniwind().theme === "dark" ? DarkTheme : DefaultTheme;
+  const background = useThemeColor("background");
+  const primary = useThemeColor("primary");
+
+  useEffect(() => {
+    void setBackgroundColorAsync(background);
+  }, [background]);
+
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background, primary } }}>
+      <StatusBar style="auto" />
+      <Stack screenOptions={({ route }) => ({ headerShown: false, presentation: getPresentation(route.name) })} />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+
+interface SectionHeaderProps {
+  title: string;
+  action?: { label: string; "aria-label"?: string; onPress: () => void };
+}
+
+export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode {
+  return (
+    <View className="flex-row items-center justify-between px-1 py-2">
+      <Text role="heading" variant="label" color="muted" className="shrink">
+        {title}
+      </Text>
+      {/* The negative margins keep the 44-point target from making the header taller. */}
+      {action && <Button {...action} variant="plain" size="small" className="-my-3.5 -mr-3" />}
+    </View>
+  );
+}
+
+export function Section({ children, ...headerProps }: SectionHeaderProps & { children: ReactNode }): ReactNode {
+  return (
+    <View>
+      <SectionHeader {...headerProps} />
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+import { TabHeader } from "@/components/ui/headers";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+
+export function WishlistScreen(): ReactNode {
+  return <ScrollScreen header={<TabHeader title="Wishlist" />}>{null}</ScrollScreen>;
+}
