@@ -11,6 +11,12 @@ jest.mock("react-native-safe-area-context", () => require("react-native-safe-are
 
 jest.mock("react-native-worklets", () => mockWorklets());
 
+jest.mock("react-native-screens", () => ({
+  __esModule: true,
+  ...jest.requireActual("react-native-screens"),
+  Tabs: require("@/test/support/native-tabs").NativeTabsMock,
+}));
+
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
   impactAsync: jest.fn(async () => {}),
