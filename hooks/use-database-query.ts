@@ -19,7 +19,7 @@ interface SettledRequest<Data> {
 
 /**
  * Runs `query` while the screen is focused, and again when the revision or `parameters` change.
- * `parameters` are compared as JSON. `query` must be a module-level function that never resolves to undefined.
+ * `parameters` are compared as JSON. A change of `query` does not refetch. It must not resolve to undefined.
  */
 export function useDatabaseQuery<Parameters extends unknown[], Data>(
   query: (transaction: Transaction, ...parameters: Parameters) => Promise<Data>,
