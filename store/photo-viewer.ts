@@ -1,0 +1,10 @@
+import { create } from "zustand";
+import type { Photo } from "@/domain/photo";
+
+export interface PhotoViewerRequest {
+  photos: readonly Photo[];
+  initialIndex?: number;
+}
+
+/** Passes the request to the viewer's route, since the photos may belong to an unsaved draft. */
+export const usePhotoViewerStore = create<{ request: PhotoViewerRequest | null }>(() => ({ request: null }));
