@@ -15,7 +15,7 @@ const LOOK_ROWS = {
     ["solid", "cherry"],
     ["hearts", "milk", "scarlet"],
   ],
-  emeraldVelvet: ["almond", "medium", ["bottle", "bokeh", "#3B2A22", "tan"], ["cat-eye", "emerald", "gold"]],
+  emeraldVelvet: ["almond", "medium", ["diagonal", "bokeh", "#3B2A22", "tan"], ["cat-eye", "emerald", "gold"]],
   redSparkle: ["oval", "medium", ["cuff", "knit", "#EFE6DA", "fair"], ["solid", "scarlet"], ["glitter", "gold"]],
   midnightStars: [
     "almond",
@@ -62,13 +62,7 @@ const LOOK_ROWS = {
     ["dots", "milk", "espresso"],
   ],
   classicFrench: ["almond", "medium", ["diagonal", "silk", "#F1E8DF", "olive"], ["french", "nude", "white"]],
-  skySwirl: [
-    "almond",
-    "long",
-    ["diagonal", "sunlight", "#F2E3D3", "brown"],
-    ["solid", "sky"],
-    ["swirl", "milk", "sky"],
-  ],
+  skySwirl: ["almond", "long", ["diagonal", "silk", "#DCE6F0", "brown"], ["solid", "sky"], ["swirl", "milk", "sky"]],
   papaya: ["squoval", "short", ["diagonal", "sunlight", "#8FD0CC", "tan"], ["solid", "coral"]],
   cobaltTips: [
     "square",
@@ -78,7 +72,7 @@ const LOOK_ROWS = {
     ["solid", "cobalt"],
   ],
   sunsetOmbre: ["coffin", "long", ["fan", "sunlight", "#F8DCC4", "tan"], ["ombre", "coral", "fuchsia"]],
-  bougainvillea: ["almond", "medium", ["bottle", "bokeh", "#6F8F5A", "deep"], ["solid", "fuchsia"]],
+  bougainvillea: ["almond", "medium", ["diagonal", "sunlight", "#F6C9A8", "deep"], ["solid", "fuchsia"]],
   lagoonMarble: [
     "oval",
     "medium",
@@ -108,12 +102,12 @@ const LOOK_ROWS = {
   mirror: ["coffin", "long", ["pattern", "silk", "#3A3F55", "light"], ["chrome", "silver"], ["glitter", "silver"]],
   babyBoomer: ["coffin", "long", ["diagonal", "silk", "#D8A7A7", "deep"], ["ombre", "ballet", "white"]],
   ballet: ["round", "short", ["bottle", "silk", "#AEBBA6", "light"], ["solid", "ballet"]],
-  polkaDots: ["almond", "medium", ["diagonal", "sunlight", "#E7A9A0", "olive"], ["dots", "milk", "ink"]],
+  polkaDots: ["almond", "medium", ["diagonal", "silk", "#C9605A", "olive"], ["dots", "milk", "ink"]],
   openingNight: ["almond", "medium", ["bottle", "sunlight", "#F3D9D2", "brown"], ["solid", "scarlet"]],
   wisteria: [
     "oval",
     "medium",
-    ["diagonal", "bokeh", "#B7C79E", "fair"],
+    ["diagonal", "sunlight", "#DCE3CB", "fair"],
     ["solid", "lilac"],
     ["daisies", "lilac", "white"],
   ],

@@ -97,7 +97,7 @@ export const PREVIOUS_YEAR_VISITS: VisitRow[] = [
   ["05-18", "classicFrench", "mina", [5, 5, 4], ["Wedding"], { notes: "Thin smile line.", composition: "bottle" }],
   ["06-08", "babyBoomer", "camille", [5, 4, 4], ["Wedding"], { technique: "Sponged fade, three layers." }],
   ["07-01", "lagoonMarble", "pressOn", [], ["Vacation"]],
-  ["07-19", "papaya", "lisbon", [4, 4, 4], ["Vacation", "Summer"], { price: 3000, composition: "bottle" }],
+  ["07-19", "papaya", "lisbon", [4, 4, 4], ["Vacation", "Summer"], { price: 3000, composition: "closeup" }],
   ["08-10", "ballet", "express", [], [], { photoCount: 0 }],
   ["08-29", "roseChrome", "pressOn", [3, 5, 4], ["Birthday"]],
   ["09-20", "blackCherry", "tess", [4, 4, 4], ["Fall", "Office"], { composition: "bottle" }],

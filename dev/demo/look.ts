@@ -44,7 +44,7 @@ export interface Look {
   seed: number;
 }
 
-export const DEMO_PHOTO_SIZE = { width: 960, height: 960 } as const;
+export const DEMO_PHOTO_SIZE = { width: 900, height: 900 } as const;
 
 /** Roles of a record's first, second and third photo. */
 export const DEMO_PHOTO_ROLES = ["finished", "closeup", "before"] as const;

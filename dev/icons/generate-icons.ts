@@ -3,7 +3,8 @@ import which from "which";
 import {
   drawBackground,
   drawGlossyNail,
-  drawNailShadow,
+  drawCuticle,
+  drawFingertip,
   drawNailSilhouette,
   type NailPalette,
 } from "@/dev/icons/icon-artwork";
@@ -12,19 +13,19 @@ const LIGHT_PALETTE: NailPalette = { light: "#EE5C8E", base: "#C2255C", dark: "#
 const DARK_PALETTE: NailPalette = { light: "#FFADC8", base: "#FF7AA5", dark: "#D23F74" };
 
 /** Android masks adaptive icons and splash icons to a circle; the central 66/108 of the width is always visible. */
-const SAFE_ZONE_SCALE = 0.8;
+const SAFE_ZONE_SCALE = 0.76;
 
 const ICONS = [
-  { name: "icon", size: 1024, content: drawBackground() + drawNailShadow(1.16) + drawGlossyNail(LIGHT_PALETTE, 1.16) },
+  { name: "icon", size: 1024, content: drawBackground() + drawFingertip(1.05) + drawGlossyNail(LIGHT_PALETTE, 1.05) },
   {
     name: "adaptive-icon",
     size: 1024,
-    content: drawNailShadow(SAFE_ZONE_SCALE) + drawGlossyNail(LIGHT_PALETTE, SAFE_ZONE_SCALE),
+    content: drawBackground() + drawFingertip(SAFE_ZONE_SCALE) + drawGlossyNail(LIGHT_PALETTE, SAFE_ZONE_SCALE),
   },
   { name: "monochrome-icon", size: 1024, content: drawNailSilhouette(SAFE_ZONE_SCALE) },
-  { name: "notification-icon", size: 96, content: drawNailSilhouette(1.45) },
-  { name: "splash-icon", size: 1024, content: drawGlossyNail(LIGHT_PALETTE, 1.3) },
-  { name: "splash-icon-dark", size: 1024, content: drawGlossyNail(DARK_PALETTE, 1.3) },
+  { name: "notification-icon", size: 96, content: drawNailSilhouette(1.28) },
+  { name: "splash-icon", size: 1024, content: drawCuticle("#F5B5CB", 1.2) + drawGlossyNail(LIGHT_PALETTE, 1.2) },
+  { name: "splash-icon-dark", size: 1024, content: drawCuticle("#7A2F4A", 1.2) + drawGlossyNail(DARK_PALETTE, 1.2) },
 ];
 
 async function generateIcons(): Promise<void> {

@@ -8,26 +8,25 @@ import {
   paintSprite,
   setOpacity,
   shadeSprite,
+  writeLight,
   type Context,
   type Sprite,
 } from "@/dev/demo/drawing/canvas";
 import type { Scene } from "@/dev/demo/drawing/draw-nail";
-import { getFractalNoise, getNoise, getPulse, smoothstep } from "@/dev/demo/drawing/shader-math";
+import { getFractalNoise, getNoise, smoothstep } from "@/dev/demo/drawing/shader-math";
 import type { Backdrop } from "@/dev/demo/look";
 import type { Random } from "@/dev/demo/random";
 
 /** The part of the scene that a square photo shows. */
 export const FRAME = { x: -100, y: -100, width: 200, height: 200 };
-const RESOLUTION = 2;
-
-function getSilkHeight(x: number, y: number): number {
-  const phase = (x * 0.6 + y * 0.8) / 11 + 2.4 * Math.sin((x - y * 0.6) / 62) + 1.3 * Math.sin((y + 0.2 * x) / 37 + 1);
-  return Math.sin(phase + 0.5 * Math.sin(phase)) * (0.7 + 0.3 * Math.sin(x / 43 - y / 71 + 2));
-}
+/** Exactly half the resolution of a demo photo. */
+const RESOLUTION = 2.25;
 
 function getSilkLight(x: number, y: number): number {
-  const slope = (getSilkHeight(x + 0.5, y + 0.7) - getSilkHeight(x, y)) * 7;
-  return 0.2 * slope + 0.4 * getPulse(0.55, 0.5, slope) - 0.05;
+  const phase = (x * 0.6 + y * 0.8) / 8 + 3 * Math.sin((x - y * 0.6) / 62) + 1.5 * Math.sin((y + 0.2 * x) / 33 + 1);
+  const depth = 0.72 + 0.38 * getNoise(phase * 0.3, (x * 0.8 - y * 0.6) / 70);
+  const slope = depth * Math.sin(phase + 0.7 * Math.sin(phase));
+  return 0.21 * slope + 0.24 * smoothstep(0.4, 1.05, slope) - 0.04;
 }
 
 /** Stockinette: columns of V-shaped stitches. */
@@ -41,34 +40,52 @@ export function getKnitLight(x: number, y: number): number {
 }
 
 function getStoneLight(x: number, y: number): number {
-  const vein = Math.abs(Math.sin((x + y * 0.7) / 42 + 1.7 * getFractalNoise(x / 48, y / 48)));
-  return 0.07 * getFractalNoise(x / 16, y / 16) - 0.13 * smoothstep(0.07, 0, vein) - 0.1 * smoothstep(0.5, 0, vein);
+  const along = (x - y * 0.9) / 90;
+  const across = (x * 0.9 + y) / 34;
+  const vein = Math.abs(getFractalNoise(along + 3, across + 7));
+  const veinStrength = smoothstep(-0.5, 0.7, getNoise(along * 1.5, across));
+  return (
+    0.04 * getNoise(x / 30, y / 30) -
+    veinStrength * (0.11 * smoothstep(0.05, 0, vein) + 0.1 * smoothstep(0.35, 0, vein))
+  );
 }
 
-/** Colored paper under the shadow of a palm leaf. */
-function getSunlight(x: number, y: number): number {
-  const distance = Math.hypot(x + 135, y + 120);
-  const angle = Math.atan2(y + 120, x + 135) + distance * 0.0011;
-  const frondWidth = 1 - (distance / (290 + 45 * Math.sin(angle * 7))) ** 2;
-  const shadow = smoothstep(0.25, -0.25, Math.sin(angle * 34) + 1 - 1.5 * frondWidth);
-  return 0.14 - 0.27 * shadow + 0.02 * getNoise(x * 1.3, y * 1.3);
+function paintBranch(context: Context): void {
+  const leaf = new Path2D("M0 0C12 -11 34 -9 50 0C34 8 12 10 0 0Z");
+  for (let index = 0; index < 9; index++) {
+    context.fillRect(0, -0.8, 18, 1.6);
+    context.translate(17, 0);
+    context.rotate(0.07);
+    const rotation = index === 8 ? 0 : (index % 2 === 0 ? 1 : -1) * (44 + 12 * Math.sin(index * 2.3));
+    drawAt(context, { rotation, scale: 1.05 - index * 0.035 }, () => context.fill(leaf));
+  }
 }
 
-const LIGHT_FUNCTIONS = { silk: getSilkLight, knit: getKnitLight, stone: getStoneLight, sunlight: getSunlight };
+/** Sunlit paper under the shadows of branches. */
+function createSunlightMap(): Sprite {
+  const shadows = paintSprite(FRAME, 1, (context) => {
+    context.fillStyle = "#6A6668";
+    drawAt(context, { x: -125, y: -70, rotation: -12 }, () => paintBranch(context));
+    drawAt(context, { x: -115, y: -50, rotation: 52 }, () => paintBranch(context));
+    drawAt(context, { x: 120, y: 125, rotation: -125 }, () => paintBranch(context));
+  });
+  return paintSprite(FRAME, RESOLUTION, (context) => {
+    context.fillStyle = "#949290";
+    context.fillRect(FRAME.x, FRAME.y, FRAME.width, FRAME.height);
+    context.filter = "blur(4px)";
+    drawSprite(context, shadows);
+  });
+}
 
-/** Returns a texture for hard-light blending, in which middle gray leaves the color unchanged. */
+const LIGHT_FUNCTIONS = { silk: getSilkLight, knit: getKnitLight, stone: getStoneLight };
+
 const getLightMap = memoize((backdrop: Exclude<Backdrop, "bokeh">): Sprite => {
+  if (backdrop === "sunlight") {
+    return createSunlightMap();
+  }
   const getLight = LIGHT_FUNCTIONS[backdrop];
-  return shadeSprite(FRAME, RESOLUTION, (x, y, pixel) => writeLight(getLight(x, y), pixel));
+  return shadeSprite(FRAME, RESOLUTION, (x, y, pixel) => writeLight(getLight(x, y) - (x + y) / 2800, pixel));
 });
-
-/** Encodes `light` from -1 to 1 for hard-light blending. Shadows are slightly warm. */
-export function writeLight(light: number, pixel: Uint8ClampedArray): void {
-  pixel[0] = 128 + light * (light < 0 ? 108 : 128);
-  pixel[1] = 128 + light * 128;
-  pixel[2] = 128 + light * (light < 0 ? 134 : 124);
-  pixel[3] = 255;
-}
 
 function paintBokeh(context: Context, hex: string, random: Random): void {
   const lightHex = mixColors(hex, "#FFE2AE", 0.8);
@@ -95,7 +112,12 @@ export function drawBackdrop({ context, look: { backdrop, backdropHex }, random 
       return;
     }
     layer.globalCompositeOperation = "hard-light";
+    layer.imageSmoothingEnabled = false;
     drawAt(layer, { rotation: 90 * random.getInteger(0, 3) }, () => drawSprite(layer, getLightMap(backdrop)));
   });
-  drawSprite(context, sprite);
+  drawAt(context, {}, () => {
+    // Smoothing triples the cost, and only knit has edges sharp enough to need it.
+    context.imageSmoothingEnabled = backdrop === "knit";
+    drawSprite(context, sprite);
+  });
 }

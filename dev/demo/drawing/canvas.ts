@@ -3,10 +3,10 @@ import { converter, formatHex, interpolate } from "culori";
 export type Context = OffscreenCanvasRenderingContext2D;
 
 /** Red, green and blue from 0 to 255. */
-export type Rgb = [red: number, green: number, blue: number];
+type Rgb = [red: number, green: number, blue: number];
 
 /** A rectangle in drawing units. A nail is 20 units wide. */
-export interface Bounds {
+interface Bounds {
   x: number;
   y: number;
   width: number;
@@ -14,11 +14,11 @@ export interface Bounds {
 }
 
 export interface Sprite extends Bounds {
-  canvas: OffscreenCanvas;
+  context: Context;
 }
 
 /** Writes the color at (`x`, `y`) to `pixel` as red, green, blue and alpha from 0 to 255. */
-export type Shader = (x: number, y: number, pixel: Uint8ClampedArray) => void;
+type Shader = (x: number, y: number, pixel: Uint8ClampedArray) => void;
 
 export function createContext(width: number, height: number): Context {
   // `willReadFrequently` selects the CPU rasterizer, which is several times faster than an emulated GPU.
@@ -35,7 +35,7 @@ export function paintSprite(bounds: Bounds, resolution: number, draw: (context: 
   context.scale(resolution, resolution);
   context.translate(-bounds.x, -bounds.y);
   draw(context);
-  return { ...bounds, canvas: context.canvas };
+  return { ...bounds, context };
 }
 
 /** Returns a sprite computed pixel by pixel, at `resolution` pixels per unit. */
@@ -56,8 +56,21 @@ export function shadeSprite(bounds: Bounds, resolution: number, shader: Shader):
   });
 }
 
-export function drawSprite(context: Context, { canvas, x, y, width, height }: Sprite): void {
-  context.drawImage(canvas, x, y, width, height);
+/** Returns the RGBA values of `sprite`, row by row. */
+export function readPixels({ context }: Sprite): Uint8ClampedArray {
+  return context.getImageData(0, 0, context.canvas.width, context.canvas.height).data;
+}
+
+export function drawSprite(context: Context, sprite: Sprite): void {
+  context.drawImage(sprite.context.canvas, sprite.x, sprite.y, sprite.width, sprite.height);
+}
+
+/** Encodes `light` from -1 to 1 for hard-light blending, in which 0 leaves the color unchanged. Shadows are warm. */
+export function writeLight(light: number, pixel: Uint8ClampedArray): void {
+  pixel[0] = 128 + light * (light < 0 ? 108 : 128);
+  pixel[1] = 128 + light * 128;
+  pixel[2] = 128 + light * (light < 0 ? 134 : 124);
+  pixel[3] = 255;
 }
 
 export interface Placement {

@@ -1,25 +1,10 @@
 import { drawAt, type Placement } from "@/dev/demo/drawing/canvas";
-import { drawHand, type Pose } from "@/dev/demo/drawing/draw-hand";
+import { drawHand } from "@/dev/demo/drawing/draw-hand";
 import { drawNail, drawNailShadow, type Scene } from "@/dev/demo/drawing/draw-nail";
 import { drawBottle, drawCard, drawCuff } from "@/dev/demo/drawing/props";
 import type { Composition } from "@/dev/demo/look";
 import { FINGERS, type Finger } from "@/domain/nail";
 import { NAIL_HEIGHTS } from "@/domain/nail-geometry";
-
-const RELAXED_POSE: Pose = [
-  { finger: "pinky", x: 46, y: 38, rotation: 7, scale: 0.84 },
-  { finger: "index", x: -47, y: 11, rotation: -4, scale: 0.98 },
-  { finger: "ring", x: 18, y: 5, rotation: 2.5, scale: 0.97 },
-  { finger: "middle", x: -14, y: -8, rotation: -0.5, scale: 1.03 },
-];
-
-/** Curled fingers end almost in line. */
-const GRIP_POSE: Pose = [
-  { finger: "pinky", x: 43, y: 19, rotation: -3, scale: 0.84 },
-  { finger: "ring", x: 15, y: 3, rotation: -2, scale: 0.97 },
-  { finger: "middle", x: -15, y: -3, rotation: 0, scale: 1.03 },
-  { finger: "index", x: -46, y: 5, rotation: 2, scale: 0.98 },
-];
 
 const PRESS_ON_SCALES: Record<Finger, number> = { thumb: 1.2, index: 1, middle: 1.08, ring: 1, pinky: 0.84 };
 
@@ -31,37 +16,29 @@ function drawPressOn(scene: Scene, finger: Finger, placement: Placement): void {
 }
 
 function drawDiagonal(scene: Scene): void {
-  const { context, random } = scene;
-  const rotation = random.pickItem([-38, -24, 26, 40, 205, 150]);
-  drawAt(context, { rotation, scale: 1.22 }, () =>
-    drawAt(context, { x: 2, y: -2 }, () => drawHand(scene, RELAXED_POSE)),
-  );
+  const rotation = scene.random.pickItem([-38, -24, 26, 40, 205, 150]);
+  drawHand(scene, { rotation, scale: 1.34 });
 }
 
 function drawCloseup(scene: Scene): void {
-  const { context } = scene;
-  drawAt(context, { rotation: -32, scale: 2.1 }, () =>
-    drawAt(context, { x: -12, y: 16 }, () => drawHand(scene, RELAXED_POSE)),
-  );
+  drawAt(scene.context, { rotation: 24, scale: 1.95 }, () => drawHand(scene, { x: -8, y: 18 }));
 }
 
 function drawHandInCuff(scene: Scene): void {
   const { context, look, random } = scene;
-  drawAt(context, { rotation: random.pickItem([-20, 18, 165, 198]), scale: 1.2 }, () => {
-    drawAt(context, { x: 2, y: -12 }, () => drawHand(scene, GRIP_POSE));
-    drawAt(context, { y: 44 }, () => drawCuff(context, look.backdropHex));
+  drawAt(context, { rotation: random.pickItem([-34, 30, -26, 38]), scale: 1.12 }, () => {
+    drawHand(scene, { x: 2, y: -14 });
+    drawAt(context, { x: -2, y: 72, rotation: 8 }, () => drawCuff(context, look.backdropHex));
   });
 }
 
 function drawHandWithBottle(scene: Scene): void {
   const { context, look, random } = scene;
-  drawAt(context, { rotation: random.getNumber(-16, 4) }, () => {
-    drawAt(context, { x: -22, y: -42, scale: 1.25 }, () => drawBottle(context, look.design.hex));
-    drawAt(context, { x: 18, y: 24, rotation: -78, scale: 1.08 }, () => {
-      context.scale(-1, 1);
-      drawHand(scene, GRIP_POSE);
-    });
-  });
+  context.scale(random.pickItem([-1, 1]), 1);
+  drawAt(context, { x: -63, y: -24, rotation: random.getNumber(-6, 4), scale: 0.88 }, () =>
+    drawBottle(context, look.design.hex),
+  );
+  drawHand(scene, { x: 30, y: -2, rotation: random.getNumber(-18, -10), scale: 1.06 });
 }
 
 function drawSetOnCard(scene: Scene): void {
@@ -82,14 +59,14 @@ function drawSetInFan(scene: Scene): void {
   const { context, random } = scene;
   const startAngle = random.getNumber(0, 36);
   [...FINGERS, ...FINGERS].forEach((finger, index) =>
-    drawAt(context, { rotation: startAngle + index * 36 }, () => drawPressOn(scene, finger, { y: -34, scale: 1.12 })),
+    drawAt(context, { rotation: startAngle + index * 36 }, () => drawPressOn(scene, finger, { y: -33, scale: 1.08 })),
   );
 }
 
 function drawSetAsPattern(scene: Scene): void {
   const { context, random } = scene;
-  drawAt(context, { rotation: random.pickItem([-28, 24]), scale: 1.6 }, () => {
-    for (let column = -3; column <= 3; column++) {
+  drawAt(context, { rotation: random.pickItem([-28, 24]), scale: 1.8 }, () => {
+    for (let column = -2; column <= 2; column++) {
       for (let row = -1; row <= 1; row++) {
         const finger = (column + row * 2) % 3 === 1 ? "ring" : "index";
         drawPressOn(scene, finger, { x: column * 28, y: 22 + row * 56 + (column % 2) * 28 });

@@ -1,6 +1,6 @@
-import { drawAt, drawSprite, type Context } from "@/dev/demo/drawing/canvas";
+import { drawAt, drawSprite, paintSprite, type Context } from "@/dev/demo/drawing/canvas";
 import { FINISH_PAINTERS } from "@/dev/demo/drawing/nail-finishes";
-import { getNailSprites } from "@/dev/demo/drawing/nail-sprites";
+import { getNailSprites, NAIL_RESOLUTION } from "@/dev/demo/drawing/nail-sprites";
 import type { Look } from "@/dev/demo/look";
 import type { Random } from "@/dev/demo/random";
 import type { Finger } from "@/domain/nail";
@@ -21,19 +21,27 @@ export function drawNailShadow({ context, look }: Scene, elevation: number, opac
 
 /** Draws the nail of `finger` with its cuticle at the origin and its tip toward negative y. */
 export function drawNail({ context, look, random }: Scene, finger: Finger): void {
-  const { outline, height, shading, reflections } = getNailSprites(look.shape, look.length);
+  const { outline, height, shading, reflections, getMetal } = getNailSprites(look.shape, look.length);
   const { finish, hex, detailHex } = finger === "ring" ? look.accentDesign : look.design;
+  const bounds = { x: -11, y: -height - 1, width: 22, height: height + 2 };
 
-  context.save();
-  context.clip(outline);
-  context.fillStyle = hex;
-  context.fillRect(-11, -height, 22, height);
-  drawAt(context, {}, () => FINISH_PAINTERS[finish]({ context, height, hex, detailHex, random }));
-  context.globalCompositeOperation = "multiply";
-  drawSprite(context, shading);
-  context.globalCompositeOperation = "source-over";
-  context.globalAlpha = finish === "bare" ? 0.25 : 1;
-  context.translate(random.getNumber(-0.9, 0.6), random.getNumber(-1.5, 1.5));
-  drawSprite(context, reflections);
-  context.restore();
+  const sprite = paintSprite(bounds, NAIL_RESOLUTION, (layer) => {
+    layer.fillStyle = hex;
+    layer.fillRect(bounds.x, bounds.y, bounds.width, bounds.height);
+    drawAt(layer, {}, () => FINISH_PAINTERS[finish]({ context: layer, height, hex, detailHex, random, getMetal }));
+    layer.globalCompositeOperation = "multiply";
+    drawSprite(layer, shading);
+    // Each nail faces the light at a slightly different angle. Whole-pixel offsets avoid resampling.
+    const offset = { x: random.getInteger(-7, 5) / NAIL_RESOLUTION, y: random.getInteger(-12, 12) / NAIL_RESOLUTION };
+    drawAt(layer, offset, () => {
+      layer.globalCompositeOperation = "source-over";
+      layer.globalAlpha = finish === "bare" ? 0.25 : 1;
+      drawSprite(layer, reflections);
+    });
+    // A mask, because the clip() of an OffscreenCanvas is not antialiased.
+    layer.globalCompositeOperation = "destination-in";
+    layer.fillStyle = hex;
+    layer.fill(outline);
+  });
+  drawSprite(context, sprite);
 }

@@ -1,10 +1,10 @@
 import memoize from "lodash-es/memoize";
-import { drawSprite, paintSprite, parseRgb, shadeSprite, type Sprite } from "@/dev/demo/drawing/canvas";
+import { parseRgb, readPixels, shadeSprite, type Sprite } from "@/dev/demo/drawing/canvas";
 import { getNoise, getPulse, interpolateLinear, smoothstep } from "@/dev/demo/drawing/shader-math";
 import type { SkinTone } from "@/dev/demo/look";
 
 export const SKIN_COLORS: Record<SkinTone, { shadow: string; base: string; highlight: string }> = {
-  fair: { shadow: "#B9776A", base: "#EDBFAA", highlight: "#FCE3D5" },
+  fair: { shadow: "#B67A66", base: "#ECC1A8", highlight: "#FBE4D3" },
   light: { shadow: "#A9654F", base: "#E2AC8E", highlight: "#F7D5BE" },
   olive: { shadow: "#935A3E", base: "#D29F78", highlight: "#EFCAA8" },
   tan: { shadow: "#7B432A", base: "#BD835A", highlight: "#E0B089" },
@@ -13,17 +13,18 @@ export const SKIN_COLORS: Record<SkinTone, { shadow: string; base: string; highl
 };
 
 /** The cuticle is at the origin, and the finger extends toward positive y. */
-const BOUNDS = { x: -21, y: -26, width: 42, height: 190 };
+const BOUNDS = { x: -22, y: -30, width: 50, height: 170 };
 const RESOLUTION = 5;
+const SHADOW_RGB = [56, 20, 14] as const;
 const TIP_Y = -25;
 const DISTAL_JOINT_Y = 19;
 const MIDDLE_JOINT_Y = 64;
 
 function getHalfWidth(y: number): number {
-  const tipRatio = Math.min(1, Math.max(0, (-5 - y) / (-5 - TIP_Y)));
-  const taper = 13.6 + 4.6 * smoothstep(-25, 120, y);
+  const tipRatio = Math.min(1, Math.max(0, (y - 3) / (TIP_Y - 3)));
+  const taper = 12.7 + 4.6 * smoothstep(-30, 115, y);
   const joints = 0.55 * getPulse(DISTAL_JOINT_Y, 18, y) + 0.9 * getPulse(MIDDLE_JOINT_Y, 24, y);
-  return (taper + joints) * Math.sqrt(1 - tipRatio ** 2.4);
+  return (taper + joints) * Math.sqrt(1 - tipRatio ** 2.8);
 }
 
 /** Returns the change in brightness from the creases of the joint at `jointY`. */
@@ -36,17 +37,25 @@ function getCreases(x: number, y: number, jointY: number, radius: number): numbe
   return strength * (0.25 - (0.5 + 0.5 * Math.sin(phase)) ** 3);
 }
 
-/** Stores brightness in the red channel and flush in the green channel, for all skin tones to share. */
-const getLightMap = memoize((): ImageData | undefined => {
+function getShadowOpacity(x: number, y: number, halfWidth: number): number {
+  const distance = Math.hypot(x - 3.5, Math.min(0, y + 10));
+  return 0.46 * smoothstep(7, -6, distance - Math.max(halfWidth, 12));
+}
+
+/** Shared by all skin tones. The channels are brightness, flush, skin coverage and opacity including the shadow. */
+const getLightMap = memoize((): Uint8ClampedArray => {
   let rowY = Number.NaN;
   let halfWidth = 0;
-  const { canvas } = shadeSprite(BOUNDS, RESOLUTION, (x, y, pixel) => {
+  const sprite = shadeSprite(BOUNDS, RESOLUTION, (x, y, pixel) => {
     if (y !== rowY) {
       rowY = y;
       halfWidth = getHalfWidth(y);
     }
-    pixel[3] = 255 * smoothstep(0.2, -0.2, Math.abs(x) - halfWidth);
-    if (pixel[3] === 0) {
+    const coverage = halfWidth === 0 ? 0 : smoothstep(0.2, -0.2, Math.abs(x) - halfWidth);
+    const opacity = interpolateLinear(getShadowOpacity(x, y, halfWidth), 1, coverage);
+    pixel[2] = (255 * coverage) / opacity;
+    pixel[3] = 255 * opacity;
+    if (coverage === 0) {
       return;
     }
     const across = Math.min(1, Math.max(-1, x / halfWidth));
@@ -62,35 +71,28 @@ const getLightMap = memoize((): ImageData | undefined => {
     pixel[0] = 255 * (diffuse + bounce + relief + creases + texture);
     pixel[1] = 255 * (smoothstep(16, -10, y) + 0.4 * getPulse(MIDDLE_JOINT_Y, 18, y));
   });
-  return canvas.getContext("2d")?.getImageData(0, 0, canvas.width, canvas.height);
+  return readPixels(sprite);
 });
 
 export const getFingerSprite = memoize((skinTone: SkinTone): Sprite => {
   const shadow = parseRgb(SKIN_COLORS[skinTone].shadow);
   const base = parseRgb(SKIN_COLORS[skinTone].base);
   const highlight = parseRgb(SKIN_COLORS[skinTone].highlight);
-  const data = getLightMap()?.data ?? [];
+  const data = getLightMap();
   let offset = 0;
   return shadeSprite(BOUNDS, RESOLUTION, (_x, _y, pixel) => {
     const brightness = (data[offset] ?? 0) / 255;
     const flush = (data[offset + 1] ?? 0) / 255;
     const target = brightness < 0.55 ? shadow : highlight;
     const ratio = brightness < 0.55 ? 1 - brightness / 0.55 : (brightness - 0.55) / 0.45;
-    pixel[0] = interpolateLinear(base[0], target[0], ratio) * (1 + 0.015 * flush);
-    pixel[1] = interpolateLinear(base[1], target[1], ratio) * (1 - 0.05 * flush);
-    pixel[2] = interpolateLinear(base[2], target[2], ratio) * (1 - 0.02 * flush);
+    const coverage = (data[offset + 2] ?? 0) / 255;
+    const red = interpolateLinear(base[0], target[0], ratio) * (1 + 0.015 * flush);
+    const green = interpolateLinear(base[1], target[1], ratio) * (1 - 0.04 * flush);
+    const blue = interpolateLinear(base[2], target[2], ratio) * (1 - 0.02 * flush);
+    pixel[0] = interpolateLinear(SHADOW_RGB[0], red, coverage);
+    pixel[1] = interpolateLinear(SHADOW_RGB[1], green, coverage);
+    pixel[2] = interpolateLinear(SHADOW_RGB[2], blue, coverage);
     pixel[3] = data[offset + 3] ?? 0;
     offset += 4;
   });
 });
-
-export const getFingerShadow = memoize((): Sprite =>
-  paintSprite({ x: -29, y: -36, width: 58, height: 200 }, 1, (context) => {
-    context.filter = "blur(4px)";
-    drawSprite(context, getFingerSprite("deep"));
-    context.filter = "none";
-    context.globalCompositeOperation = "source-in";
-    context.fillStyle = "#38140E";
-    context.fillRect(-29, -36, 58, 200);
-  }),
-);

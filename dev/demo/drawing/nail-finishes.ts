@@ -1,6 +1,9 @@
 import {
   addColorStops,
   drawAt,
+  drawSprite,
+  parseRgb,
+  type Sprite,
   fillCircle,
   fillGlow,
   mixColors,
@@ -10,16 +13,18 @@ import {
 import type { Finish } from "@/dev/demo/look";
 import type { Random } from "@/dev/demo/random";
 
-/** The context is clipped to the nail and filled with `hex`. The cuticle is at the origin, the tip at y = -`height`. */
+/** The context is filled with `hex`. The cuticle is at the origin, the tip at y = -`height`. */
 interface Surface {
   context: Context;
   height: number;
   hex: string;
   detailHex: string;
   random: Random;
+  getMetal: () => Sprite;
 }
 
-const HEART_PATH = "M0 -1.1C-1.9 0.1 -1 1.6 0 0.55C1 1.6 1.9 0.1 0 -1.1Z";
+const DOT_PATH = "M0 -1a1 1 0 1 0 0.01 0Z";
+const HEART_PATH = "M0 1.1C-1.9 -0.1 -1 -1.6 0 -0.55C1 -1.6 1.9 -0.1 0 1.1Z";
 const STAR_PATH = "M0 -1.4Q0.12 -0.12 1 0Q0.12 0.12 0 1.4Q-0.12 0.12 -1 0Q-0.12 -0.12 0 -1.4Z";
 
 function fillNail({ context, height }: Surface, style: CanvasGradient): void {
@@ -27,11 +32,13 @@ function fillNail({ context, height }: Surface, style: CanvasGradient): void {
   context.fillRect(-11, -height, 22, height);
 }
 
-/** Calls `drawMotif` at each point of a staggered grid. */
-function repeatMotif({ context, height }: Surface, spacing: number, drawMotif: () => void): void {
+/** Fills `motif` with `detailHex` at each point of a staggered grid. */
+function paintMotifs({ context, height, detailHex }: Surface, motif: string, spacing: number, scale: number): void {
+  context.fillStyle = detailHex;
   for (let row = 0; row * spacing * 0.62 < height; row++) {
-    for (const column of row % 2 === 0 ? [-1, 0, 1] : [-1.5, -0.5, 0.5, 1.5]) {
-      drawAt(context, { x: column * spacing, y: -5 - row * spacing * 0.62 }, drawMotif);
+    for (const column of row % 2 === 0 ? [-1, 0, 1] : [-0.5, 0.5]) {
+      const placement = { x: column * spacing, y: -5 - row * spacing * 0.62, scale };
+      drawAt(context, placement, () => context.fill(new Path2D(motif)));
     }
   }
 }
@@ -54,7 +61,7 @@ function paintTip({ context, height, detailHex }: Surface, depth: number): void 
 
 function paintBare(surface: Surface): void {
   fillGlow(surface.context, 0, 0, 8, surface.detailHex, 0.7);
-  paintTip(surface, 3);
+  paintTip(surface, 2.4);
 }
 
 function paintOmbre(surface: Surface): void {
@@ -72,20 +79,16 @@ function paintGlitter(surface: Surface): void {
   }
 }
 
-function paintChrome(surface: Surface): void {
-  const { context, height, hex } = surface;
-  const light = mixColors(hex, "#FFFFFF", 0.8);
-  const dark = mixColors(hex, "#40283C", 0.42);
-  const bands = [light, hex, dark, hex, light, hex, hex, mixColors(hex, "#D5E4FF", 0.6), dark, light];
-  context.translate(0, -height * 0.42);
-  context.scale(1, height / 13);
-  context.fillStyle = addColorStops(context.createRadialGradient(-4, 0, 0, -1, 0, 12), bands.slice(4));
-  context.fillRect(-11, -11, 22, 22);
+function paintChrome({ context, hex, getMetal }: Surface): void {
+  // A pale polish is pearly, not metallic, so its reflections have less contrast.
+  context.globalAlpha = parseRgb(hex)[1] > 210 ? 0.55 : 1;
+  context.globalCompositeOperation = "hard-light";
+  drawSprite(context, getMetal());
 }
 
 function paintCatEye(surface: Surface): void {
   const { context, height, hex, detailHex } = surface;
-  const shimmer = mixColors(mixColors(hex, "#FFFFFF", 0.3), detailHex, 0.45);
+  const shimmer = mixColors(mixColors(hex, "#FFFFFF", 0.4), detailHex, 0.3);
   const dark = mixColors(hex, "#000000", 0.45);
   const bands = [dark, hex, mixColors(hex, shimmer, 0.25), shimmer, hex, hex, dark];
   fillNail(surface, addColorStops(context.createLinearGradient(-12, -height * 0.2, 12, -height * 0.85), bands));
@@ -153,25 +156,16 @@ function paintSwirl({ context, height, detailHex }: Surface): void {
   }
 }
 
-function paintMotifs(surface: Surface, spacing: number, drawMotif: (context: Context) => void): void {
-  surface.context.fillStyle = surface.detailHex;
-  repeatMotif(surface, spacing, () => drawMotif(surface.context));
-}
-
 export const FINISH_PAINTERS: Record<Finish, (surface: Surface) => void> = {
   bare: paintBare,
   solid: () => {},
   french: (surface) => paintTip(surface, surface.height * 0.24),
   ombre: paintOmbre,
   glitter: paintGlitter,
-  dots: (surface) => paintMotifs(surface, 8, (context) => fillCircle(context, 0, 0, 1)),
+  dots: (surface) => paintMotifs(surface, DOT_PATH, 8, 1),
   chrome: paintChrome,
   marble: paintMarble,
-  hearts: (surface) =>
-    paintMotifs(surface, 11, (context) => {
-      context.scale(1.9, -1.9);
-      context.fill(new Path2D(HEART_PATH));
-    }),
+  hearts: (surface) => paintMotifs(surface, HEART_PATH, 10, 2),
   "cat-eye": paintCatEye,
   tortoiseshell: paintTortoiseshell,
   daisies: paintDaisies,
