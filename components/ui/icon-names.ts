@@ -57,6 +57,8 @@ export const ICON_GLYPHS = {
   star: ["star.fill", "star"],
   tag: ["tag", "tag-outline"],
   warning: ["exclamationmark.triangle", "alert-outline"],
+  "zoom-in": ["plus.magnifyingglass", "magnify-plus-outline"],
+  "zoom-out": ["minus.magnifyingglass", "magnify-minus-outline"],
 } as const satisfies Record<string, [SFSymbol, keyof typeof MaterialCommunityIcons.glyphMap]>;
 
 export type IconName = keyof typeof ICON_GLYPHS;
