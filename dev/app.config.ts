@@ -1,0 +1,12 @@
+import type { ExpoConfig } from "expo/config";
+
+const config: ExpoConfig = {
+  name: "Topcoat",
+  slug: "topcoat-preview",
+  platforms: ["web"],
+  userInterfaceStyle: "automatic",
+  web: { output: "single" },
+  experiments: { reactCompiler: true },
+};
+
+export default config;

@@ -1,0 +1,42 @@
+import type { Adapters } from "@/adapters/adapters";
+import type { SqlConnection } from "@/adapters/database";
+import { openSqliteConnection } from "@/adapters/expo/sqlite-connection";
+import { createDatabase } from "@/db/database";
+import { getPreviewParameters } from "@/dev/preview-parameters";
+import { alertDialogs } from "@/dev/stand-ins/alert-dialogs";
+import { CalendarDatePicker } from "@/dev/stand-ins/calendar-date-picker";
+import { fileChooserPhotoPicker } from "@/dev/stand-ins/file-chooser-photo-picker";
+import { type IndexedDbPhotoStorage, openIndexedDbPhotoStorage } from "@/dev/stand-ins/indexed-db-photo-storage";
+import { openPreviewSettings } from "@/dev/stand-ins/open-preview-settings";
+import { createPreviewClock } from "@/dev/stand-ins/preview-clock";
+import { createPreviewLocale } from "@/dev/stand-ins/preview-locale";
+import { createPreviewReminderScheduler } from "@/dev/stand-ins/preview-reminder-scheduler";
+
+export interface PreviewAdapters extends Adapters {
+  photoStorage: IndexedDbPhotoStorage;
+}
+
+async function openPreviewConnection(): Promise<SqlConnection> {
+  const connection = await openSqliteConnection();
+  // File access is slow in a browser, most of all in a private window. A 128 MB cache holds the large dataset.
+  await connection.executeScript("PRAGMA cache_size = -131072; PRAGMA temp_store = MEMORY;");
+  return connection;
+}
+
+export async function createPreviewAdapters(): Promise<PreviewAdapters> {
+  const parameters = getPreviewParameters();
+  const clock = createPreviewClock(parameters.currentDate);
+  const photoStorage = await openIndexedDbPhotoStorage({ clock, isDiskFull: parameters.diskState === "full" });
+  return {
+    database: createDatabase(openPreviewConnection),
+    photoStorage,
+    photoPicker: fileChooserPhotoPicker,
+    reminderScheduler: createPreviewReminderScheduler(),
+    dialogs: alertDialogs,
+    DatePicker: CalendarDatePicker,
+    clock,
+    locale: createPreviewLocale(parameters.regionCode),
+    generateId: () => crypto.randomUUID(),
+    openSettings: openPreviewSettings,
+  };
+}

@@ -1,0 +1,24 @@
+import { ExpoRoot } from "expo-router";
+import type { ComponentType } from "react";
+import { createPreviewAdapters } from "@/dev/create-preview-adapters";
+import { loadDataset } from "@/dev/load-dataset";
+import type { Dataset } from "@/dev/preview-parameters";
+import { previewRoutes } from "@/dev/preview-routes";
+import { AlertHost } from "@/dev/stand-ins/alert-dialogs";
+import { waitForDatabaseAccess } from "@/dev/wait-for-database-access";
+import { AdaptersContext } from "@/hooks/use-adapters";
+
+/** Opens the stand-ins, loads `pendingDataset` and returns the root component. */
+export async function createPreviewRoot(pendingDataset: Dataset | null): Promise<ComponentType> {
+  await waitForDatabaseAccess();
+  const adapters = await createPreviewAdapters();
+  if (pendingDataset) {
+    await loadDataset(adapters, pendingDataset);
+  }
+  return () => (
+    <AdaptersContext value={adapters}>
+      <ExpoRoot context={previewRoutes} />
+      <AlertHost />
+    </AdaptersContext>
+  );
+}

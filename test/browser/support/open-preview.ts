@@ -1,0 +1,25 @@
+import type { Page } from "@playwright/test";
+import type { PreviewQuery } from "@/dev/preview-parameters";
+
+/** Opens `path` with the preview's query `parameters`. Without `dataset`, a test starts with the demo journal. */
+export async function openPreview(page: Page, path = "/", parameters: PreviewQuery = {}): Promise<void> {
+  const query = new URLSearchParams(Object.entries(parameters).map(([name, value]) => [name, String(value)]));
+  const separator = path.includes("?") ? "&" : "?";
+  await page.goto(query.size > 0 ? `${path}${separator}${query}` : path);
+  await waitForPreview(page);
+}
+
+/** Restarts the app on its current route, with its stored data and parameters. */
+export async function reloadPreview(page: Page): Promise<void> {
+  await page.reload();
+  await waitForPreview(page);
+}
+
+/** Waits until the app shows text. Throws the start-up error when the preview fails to start. */
+async function waitForPreview(page: Page): Promise<void> {
+  const body = page.locator("body[data-preview-state]");
+  if ((await body.getAttribute("data-preview-state")) === "failed") {
+    throw new Error(await body.innerText());
+  }
+  await page.locator("#root", { hasText: /\S/ }).waitFor();
+}
