@@ -15,7 +15,8 @@ const sharedConfig = {
   ),
 };
 
-function createNativeProject(displayName, { watchPlugins: _, passWithNoTests: __, maxWorkers: ___, ...preset }) {
+/** Extends a jest-expo preset, without its options that Jest accepts only at the top level. */
+function createNativeProject(displayName, { watchPlugins, passWithNoTests, maxWorkers, ...preset }) {
   const [babelJest, babelOptions] = preset.transform[SOURCE_PATTERN];
   return {
     ...preset,
@@ -46,7 +47,8 @@ function createNativeProject(displayName, { watchPlugins: _, passWithNoTests: __
 
 /** @type {import("jest").Config} */
 module.exports = {
-  // The first render of a test file compiles the routes when the transform cache is empty.
+  // The first render of a test file compiles the routes when the transform cache is empty. The cache key covers
+  // this config and the --silent and --verbose flags, so a change to any of them costs a minute on the next run.
   testTimeout: 120_000,
   projects: [
     {
