@@ -1,4 +1,4 @@
-import type { Finger, NailLength, NailShape } from "@/domain/nail";
+import type { Finger, NailLength, NailPosition, NailShape } from "@/domain/nail";
 
 /** Bounds of `HAND_PATH`, which outlines the right hand. The left hand is its horizontal mirror. */
 export const HAND_SIZE = { width: 200, height: 250 } as const;
@@ -10,7 +10,7 @@ export const HAND_PATH =
   "C156 43 162 49 161 60L153 128C152.5 132 156 133 157 129L168 90C170 82 177 78 184 80C191 82 194 89 192 97" +
   "L177 160C172 184 164 204 155 218C149 228 147 238 147 250";
 
-export interface NailTransform {
+interface NailTransform {
   x: number;
   y: number;
   /** Degrees, clockwise. */
@@ -26,6 +26,31 @@ export const NAIL_TRANSFORMS: Record<Finger, NailTransform> = {
   ring: { x: 145.5, y: 71, rotation: 6.5, scale: 0.98 },
   pinky: { x: 177.5, y: 105, rotation: 14, scale: 0.82 },
 };
+
+/**
+ * Widths of the vertical strips that divide `HAND_SIZE.width` among the fingers.
+ * Each boundary is halfway between two nails, so a point belongs to the horizontally nearest nail.
+ */
+export const FINGER_STRIP_WIDTHS: Record<Finger, number> = { thumb: 48, index: 40, middle: 39, ring: 37, pinky: 36 };
+
+/** Returns the point `distance` units from the cuticle toward the nail's tip. A negative `distance` is on the finger. */
+export function getPointOnFinger({ hand, finger }: NailPosition, distance: number): { x: number; y: number } {
+  const { x, y, rotation, scale } = NAIL_TRANSFORMS[finger];
+  const angle = (rotation * Math.PI) / 180;
+  const rightHandX = x + Math.sin(angle) * distance * scale;
+  return { x: hand === "right" ? rightHandX : HAND_SIZE.width - rightHandX, y: y - Math.cos(angle) * distance * scale };
+}
+
+/** Returns the SVG transform that moves a nail from the origin onto its finger. The gloss stays on the left. */
+export function getNailTransform(position: NailPosition): string {
+  const { rotation, scale } = NAIL_TRANSFORMS[position.finger];
+  const { x, y } = getPointOnFinger(position, 0);
+  return `translate(${x} ${y}) rotate(${position.hand === "right" ? rotation : -rotation}) scale(${scale})`;
+}
+
+/** Drawn for a record that has no shape or no length. */
+export const DEFAULT_NAIL_SHAPE: NailShape = "almond";
+export const DEFAULT_NAIL_LENGTH: NailLength = "medium";
 
 export const NAIL_WIDTH = 20;
 export const NAIL_HEIGHTS: Record<NailLength, number> = { short: 28, medium: 36, long: 44, "extra-long": 52 };

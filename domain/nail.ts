@@ -41,3 +41,20 @@ export interface NailEntry extends NailPosition {
 export function isNailSet(nail: NailEntry): boolean {
   return nail.colorId !== null || nail.note !== "";
 }
+
+/** Each hand's fingers from left to right, as seen from above with the palm down. */
+export const FINGER_DISPLAY_ORDER: Record<Hand, readonly Finger[]> = { left: [...FINGERS].reverse(), right: FINGERS };
+
+/** All ten nails in display order, from the left pinky to the right pinky. */
+export const NAIL_POSITIONS: readonly NailPosition[] = HANDS.flatMap((hand) =>
+  FINGER_DISPLAY_ORDER[hand].map((finger) => ({ hand, finger })),
+);
+
+export function isSamePosition(first: NailPosition, second: NailPosition): boolean {
+  return first.hand === second.hand && first.finger === second.finger;
+}
+
+/** Returns the entry at `position`, or a blank entry when `nails` has none. */
+export function getNail(nails: readonly NailEntry[], { hand, finger }: NailPosition): NailEntry {
+  return nails.find((nail) => isSamePosition(nail, { hand, finger })) ?? { hand, finger, colorId: null, note: "" };
+}
