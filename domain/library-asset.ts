@@ -1,0 +1,51 @@
+import groupBy from "lodash-es/groupBy";
+import unionBy from "lodash-es/unionBy";
+import { formatCalendarDate, formatDisplayDate } from "@/domain/calendar-date";
+
+/** A photo in the device's library. */
+export interface LibraryAsset {
+  id: string;
+  /** Loadable by an image view and by `PhotoStorage.encodeImage`. */
+  uri: string;
+  /** Epoch milliseconds, within the years 1000 to 9999. */
+  creationTime: number | null;
+}
+
+/** The assets of one local calendar month. `month` is `YYYY-MM`, or `UNDATED_MONTH`. */
+export interface AssetSection {
+  month: string;
+  assets: readonly LibraryAsset[];
+}
+
+const UNDATED_MONTH = "undated";
+
+/** Returns the local calendar date of the capture, or null when the time is missing, zero or on a future day. */
+export function getCaptureDate({ creationTime }: LibraryAsset, currentDate: string): string | null {
+  if (!creationTime) {
+    return null;
+  }
+  const date = formatCalendarDate(new Date(creationTime));
+  return date <= currentDate ? date : null;
+}
+
+export function getAssetMonth({ creationTime }: LibraryAsset): string {
+  if (!creationTime) {
+    return UNDATED_MONTH;
+  }
+  const time = new Date(creationTime);
+  return `${time.getFullYear()}-${String(time.getMonth() + 1).padStart(2, "0")}`;
+}
+
+export function formatMonthLabel(month: string): string {
+  return month === UNDATED_MONTH ? "No date" : formatDisplayDate(`${month}-01`, "monthAndYear");
+}
+
+/** Returns `sections` with `assets` added. A section that gains no asset keeps its identity. */
+export function appendAssets(sections: readonly AssetSection[], assets: readonly LibraryAsset[]): AssetSection[] {
+  const sectionsByMonth = new Map(sections.map((section) => [section.month, section]));
+  for (const [month, monthAssets] of Object.entries(groupBy(assets, getAssetMonth))) {
+    // Offsets shift when a photo is added between two page requests, so a page can repeat an asset.
+    sectionsByMonth.set(month, { month, assets: unionBy(sectionsByMonth.get(month)?.assets, monthAssets, "id") });
+  }
+  return [...sectionsByMonth.values()];
+}
