@@ -1,0 +1,1 @@
+export { NailsScreen as default } from "@/components/nails/nails-screen";

@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { ListGroup } from "@/components/ui/list-group";
+import { StarRating } from "@/components/ui/star-rating";
+import { Text } from "@/components/ui/text";
+import { type Rating, RATING_FIELDS, RATING_LABELS, type RatingField } from "@/domain/record";
+
+interface RatingRowsProps {
+  ratings: Record<RatingField, Rating | null>;
+  onChange: (field: RatingField, rating: Rating | null) => void;
+}
+
+export function RatingRows({ ratings, onChange }: RatingRowsProps): ReactNode {
+  return (
+    <ListGroup>
+      {RATING_FIELDS.map((field) => (
+        <View key={field} className="flex-row flex-wrap items-center justify-between py-0.5 pr-1 pl-4">
+          <Text aria-hidden>{RATING_LABELS[field]}</Text>
+          <StarRating
+            label={RATING_LABELS[field]}
+            value={ratings[field]}
+            onChange={(rating) => onChange(field, rating)}
+          />
+        </View>
+      ))}
+    </ListGroup>
+  );
+}

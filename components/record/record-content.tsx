@@ -1,0 +1,82 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RecordCover } from "@/components/journal/record-cover";
+import { PhotoPager } from "@/components/photos/photo-pager";
+import { AddDetailsCard } from "@/components/record/add-details-card";
+import { DeleteRecordButton } from "@/components/record/delete-record-button";
+import { RatingRows } from "@/components/record/rating-rows";
+import { RecordHeading } from "@/components/record/record-heading";
+import { RecordOrigin } from "@/components/record/record-origin";
+import { RecordSections } from "@/components/record/record-sections";
+import { RecordTopBar, TOP_BAR_HEIGHT } from "@/components/record/record-top-bar";
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { Screen } from "@/components/ui/screen";
+import type { RecordDetail } from "@/db/record-detail";
+import { isBareRecord, sortCoverFirst } from "@/domain/record-display";
+import { useOptimisticRecord } from "@/hooks/use-optimistic-record";
+import { useScrollThreshold } from "@/hooks/use-scroll-threshold";
+
+const COVER_HEIGHT_FRACTION = 0.46;
+
+export function useCoverHeight(): number {
+  return Math.round(useWindowDimensions().height * COVER_HEIGHT_FRACTION);
+}
+
+export function RecordContent({ detail }: { detail: RecordDetail }): ReactNode {
+  const { record, changeRating, toggleFavorite } = useOptimisticRecord(detail.record);
+  const coverHeight = useCoverHeight();
+  const { isPastThreshold, scrollProps } = useScrollThreshold(coverHeight - useSafeAreaInsets().top - TOP_BAR_HEIGHT);
+
+  function openEditor(): void {
+    router.navigate({ pathname: "/editor", params: { recordId: record.id } });
+  }
+
+  return (
+    <Screen isEdgeToEdge footer={<RecordActions recordId={record.id} />}>
+      <RecordTopBar record={record} isOpaque={isPastThreshold} onToggleFavorite={toggleFavorite} onEdit={openEditor} />
+      <ScrollView {...scrollProps}>
+        {record.photos.length > 0 ? (
+          <PhotoPager photos={sortCoverFirst(record.photos)} height={coverHeight} />
+        ) : (
+          <View style={{ height: coverHeight }}>
+            <RecordCover
+              record={{ coverFileName: null, hexes: record.colors.map(({ hex }) => hex), shape: record.shape }}
+              className="flex-1"
+            />
+          </View>
+        )}
+        <View className="gap-3 px-4 pt-4 pb-6">
+          <RecordHeading record={record} />
+          {isBareRecord(record) && <AddDetailsCard isImported={record.imported} onEdit={openEditor} />}
+          <RatingRows ratings={record} onChange={changeRating} />
+          <RecordSections record={record} />
+          <RecordOrigin sourceRecord={detail.sourceRecord} idea={detail.idea} />
+          <DeleteRecordButton record={record} />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+function RecordActions({ recordId }: { recordId: string }): ReactNode {
+  return (
+    <ButtonRow>
+      <Button
+        label="Salon View"
+        icon="expand"
+        className="px-2"
+        onPress={() => router.navigate({ pathname: "/salon-view", params: { recordId } })}
+      />
+      <Button
+        label="Wear Again"
+        icon="repeat"
+        variant="secondary"
+        className="px-2"
+        onPress={() => router.navigate({ pathname: "/editor", params: { sourceRecordId: recordId } })}
+      />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { NailSwatch } from "@/components/ui/nail-swatch";
+import { Text } from "@/components/ui/text";
+import { getPolishName, type PolishColor } from "@/domain/color";
+import { isLightColor } from "@/domain/color-contrast";
+import { formatColorPositions } from "@/domain/nail-labels";
+import type { RecordFields } from "@/domain/record";
+
+interface ColorCodeProps {
+  color: PolishColor;
+  /** The letter that marks this color on the nail map. */
+  letter?: string;
+  record: Pick<RecordFields, "nails" | "shape">;
+}
+
+/** A color's name in large type, with its brand and the nails that it goes on. */
+export function ColorCode({ color, letter, record }: ColorCodeProps): ReactNode {
+  const name = getPolishName(color);
+  const brand = color.brand === name ? "" : color.brand;
+  const positions = formatColorPositions(record.nails, color.id);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[name, brand, positions].filter(Boolean).join(", ")}
+      className="flex-row items-center gap-3.5"
+    >
+      <View>
+        <NailSwatch fill={color.hex} shape={record.shape} height={58} />
+        {letter !== undefined && (
+          <Text
+            variant="heading"
+            weight="semibold"
+            color={isLightColor(color.hex) ? "background" : "foreground"}
+            maxFontSizeMultiplier={1}
+            className="absolute inset-x-0 bottom-2 text-center"
+          >
+            {letter}
+          </Text>
+        )}
+      </View>
+      <View className="flex-1">
+        <Text variant="title" weight="semibold" maxFontSizeMultiplier={1.6}>
+          {name}
+        </Text>
+        {(brand !== "" || positions !== null) && (
+          <Text variant="callout" color="muted">
+            {[brand, positions].filter(Boolean).join(" · ")}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}

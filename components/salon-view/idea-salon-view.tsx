@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { SalonLayout } from "@/components/salon-view/salon-layout";
+import { Text } from "@/components/ui/text";
+import type { Idea } from "@/domain/idea";
+
+export function IdeaSalonView({ idea: { photos, title, notes } }: { idea: Idea }): ReactNode {
+  return (
+    <SalonLayout photos={photos} photoHeightFraction={notes === "" ? 0.76 : 0.6}>
+      <View className="gap-2">
+        {title !== "" && (
+          <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+        )}
+        {notes !== "" && (
+          <Text variant="heading" weight="medium">
+            {notes}
+          </Text>
+        )}
+      </View>
+    </SalonLayout>
+  );
+}
