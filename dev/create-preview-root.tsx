@@ -15,6 +15,7 @@ export async function createPreviewRoot(pendingDataset: Dataset | null): Promise
   if (pendingDataset) {
     await loadDataset(adapters, pendingDataset);
   }
+  window.previewAdapters = adapters;
   return () => (
     <AdaptersContext value={adapters}>
       <ExpoRoot context={previewRoutes} />

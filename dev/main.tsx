@@ -22,8 +22,9 @@ async function startPreview(): Promise<void> {
     await AsyncStorage.clear();
   }
   await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
-  // Imported last: Skia reads CanvasKit, the router reads the URL and the stores read the settings at import time.
-  const { createPreviewRoot } = await import("@/dev/create-preview-root");
+  // Loaded last: Skia reads CanvasKit, the router reads the URL and the stores read the settings at import time.
+  // import() would split the bundle, and an edit in the second part would not regenerate the Tailwind classes.
+  const { createPreviewRoot }: typeof import("@/dev/create-preview-root") = require("@/dev/create-preview-root");
   registerRootComponent(await createPreviewRoot(pendingDataset));
   document.body.dataset.previewState = "mounted";
 }

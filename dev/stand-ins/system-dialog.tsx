@@ -13,6 +13,8 @@ export function SystemDialog({ onDismiss, children }: SystemDialogProps): ReactN
       <div
         className="system-backdrop"
         role="presentation"
+        // Receives the modal's initial focus, which would otherwise outline the first button.
+        tabIndex={-1}
         onClick={(event) => event.target === event.currentTarget && onDismiss()}
       >
         {children}

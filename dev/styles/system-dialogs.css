@@ -7,6 +7,7 @@
   background: rgb(0 0 0 / 0.4);
   color: var(--color-foreground);
   font: 15px/20px var(--system-font);
+  outline: none;
   animation: system-fade-in 0.15s;
 
   & h2 {
