@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { RootStack } from "@/components/app/root-stack";
 import { StartupGate } from "@/components/app/startup-gate";
+import { ReminderListener } from "@/components/import/reminder-listener";
 
 export { CrashScreen as ErrorBoundary } from "@/components/app/crash-screen";
 
@@ -16,6 +17,7 @@ export default function RootLayout(): ReactNode {
       <KeyboardProvider>
         <StartupGate>
           <RootStack />
+          <ReminderListener />
         </StartupGate>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -10,7 +10,8 @@ import { type IndexedDbPhotoStorage, openIndexedDbPhotoStorage } from "@/dev/sta
 import { openPreviewSettings } from "@/dev/stand-ins/open-preview-settings";
 import { createPreviewClock } from "@/dev/stand-ins/preview-clock";
 import { createPreviewLocale } from "@/dev/stand-ins/preview-locale";
-import { createPreviewReminderScheduler } from "@/dev/stand-ins/preview-reminder-scheduler";
+import { createPreviewPhotoLibrary } from "@/dev/stand-ins/preview-photo-library";
+import { createPreviewReminders } from "@/dev/stand-ins/preview-reminders";
 
 export interface PreviewAdapters extends Adapters {
   photoStorage: IndexedDbPhotoStorage;
@@ -31,7 +32,8 @@ export async function createPreviewAdapters(): Promise<PreviewAdapters> {
     database: createDatabase(openPreviewConnection),
     photoStorage,
     photoPicker: fileChooserPhotoPicker,
-    reminderScheduler: createPreviewReminderScheduler(),
+    photoLibrary: createPreviewPhotoLibrary(clock),
+    ...createPreviewReminders(),
     dialogs: alertDialogs,
     DatePicker: CalendarDatePicker,
     clock,

@@ -2,8 +2,6 @@ import { z } from "zod";
 
 const STORAGE_KEY = "preview-parameters";
 
-const permissionSchema = z.enum(["granted", "denied"]).default("granted");
-
 const parametersSchema = z.object({
   currentDate: z.iso.date("Expected a date in YYYY-MM-DD format").optional(),
   regionCode: z
@@ -12,9 +10,11 @@ const parametersSchema = z.object({
     .toUpperCase()
     .default("US"),
   fontScale: z.coerce.number().min(1).max(2).default(1),
-  libraryPermission: z.enum(["granted", "limited", "denied"]).default("granted"),
-  cameraPermission: permissionSchema,
-  notificationPermission: permissionSchema,
+  libraryPermission: z.enum(["granted", "limited", "denied", "undetermined"]).default("granted"),
+  librarySize: z.enum(["empty", "small", "large"]).default("small"),
+  cameraPermission: z.enum(["granted", "denied"]).default("granted"),
+  notificationPermission: z.enum(["granted", "denied", "undetermined"]).default("granted"),
+  launchSource: z.enum(["icon", "notification"]).default("icon"),
   diskState: z.enum(["available", "full"]).default("available"),
   networkState: z.enum(["online", "offline"]).default("online"),
 });
@@ -45,6 +45,9 @@ export function consumeQueryParameters(): Dataset | undefined {
     throw new Error(`Invalid query parameter.\n${z.prettifyError(result.error)}`);
   }
   const { dataset, ...parameters } = result.data;
+  if (dataset !== undefined && !url.searchParams.has("librarySize")) {
+    parameters.librarySize = dataset === "large" ? "large" : "small";
+  }
   updatePreviewParameters(parameters);
   querySchema.keyof().options.forEach((name) => url.searchParams.delete(name));
   history.replaceState(null, "", url);

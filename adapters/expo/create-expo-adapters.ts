@@ -7,6 +7,8 @@ import { excludeFromBackup } from "@/adapters/expo/backup-exclusion";
 import { NativeDatePicker } from "@/adapters/expo/date-picker";
 import { readDeviceLocale } from "@/adapters/expo/device-locale";
 import { nativeDialogs } from "@/adapters/expo/dialogs";
+import { createExpoNotificationResponses } from "@/adapters/expo/notification-responses";
+import { expoPhotoLibrary } from "@/adapters/expo/photo-library";
 import { expoPhotoPicker } from "@/adapters/expo/photo-picker";
 import { expoPhotoStorage, photoDirectory } from "@/adapters/expo/photo-storage";
 import { createExpoReminderScheduler } from "@/adapters/expo/reminder-scheduler";
@@ -22,11 +24,15 @@ async function openDeviceStorage(): Promise<SqlConnection> {
 }
 
 export function createExpoAdapters(): Adapters {
+  const reminderScheduler = createExpoReminderScheduler();
   return {
     database: createDatabase(openDeviceStorage),
     photoStorage: expoPhotoStorage,
     photoPicker: expoPhotoPicker,
-    reminderScheduler: createExpoReminderScheduler(),
+    photoLibrary: expoPhotoLibrary,
+    reminderScheduler,
+    reminderRegistry: reminderScheduler.registry,
+    notificationResponses: createExpoNotificationResponses(),
     dialogs: nativeDialogs,
     DatePicker: NativeDatePicker,
     clock: { getCurrentTime: () => new Date() },

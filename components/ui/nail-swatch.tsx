@@ -2,10 +2,8 @@ import type { ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";
 import { useThemeColor } from "@/components/ui/theme";
 import type { NailLength, NailShape } from "@/domain/nail";
-import { getNailPath, NAIL_HEIGHTS, NAIL_WIDTH } from "@/domain/nail-geometry";
+import { DEFAULT_NAIL_LENGTH, DEFAULT_NAIL_SHAPE, getNailPath, NAIL_HEIGHTS, NAIL_WIDTH } from "@/domain/nail-geometry";
 
-const DEFAULT_SHAPE: NailShape = "almond";
-const DEFAULT_LENGTH: NailLength = "medium";
 /** Room for the outline on each side of the nail, in path units. */
 const MARGIN = 1;
 
@@ -20,11 +18,11 @@ interface NailPathsProps {
 export function NailPaths({ fill, shape, length }: NailPathsProps): ReactNode {
   const outlineColor = useThemeColor("foreground");
   const glossColor = useThemeColor("on-scrim");
-  const glossHeight = NAIL_HEIGHTS[length ?? DEFAULT_LENGTH] * 0.36;
+  const glossHeight = NAIL_HEIGHTS[length ?? DEFAULT_NAIL_LENGTH] * 0.36;
   return (
     <>
       <Path
-        d={getNailPath(shape ?? DEFAULT_SHAPE, length ?? DEFAULT_LENGTH)}
+        d={getNailPath(shape ?? DEFAULT_NAIL_SHAPE, length ?? DEFAULT_NAIL_LENGTH)}
         fill={fill}
         stroke={outlineColor}
         strokeOpacity={0.28}
@@ -45,7 +43,7 @@ export function NailPaths({ fill, shape, length }: NailPathsProps): ReactNode {
 /** A decorative color swatch in the form of a nail. */
 export function NailSwatch({ height = 36, ...pathProps }: NailPathsProps & { height?: number }): ReactNode {
   const boxWidth = NAIL_WIDTH + 2 * MARGIN;
-  const boxHeight = NAIL_HEIGHTS[pathProps.length ?? DEFAULT_LENGTH] + 2 * MARGIN;
+  const boxHeight = NAIL_HEIGHTS[pathProps.length ?? DEFAULT_NAIL_LENGTH] + 2 * MARGIN;
   return (
     <Svg
       width={(height * boxWidth) / boxHeight}

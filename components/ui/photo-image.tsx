@@ -14,6 +14,8 @@ interface ImageFrameProps extends Pick<ViewProps, "className" | "style"> {
   label?: string;
   /** Shown below the icon when the image fails to load. */
   failureText?: string;
+  /** False decodes every pixel instead of the view's size, so that the image stays sharp when zoomed. */
+  allowDownscaling?: boolean;
 }
 
 /** An image with a placeholder for a failed load. `className` or `style` must give it a size. */
@@ -22,6 +24,7 @@ export function ImageFrame({
   contentFit = "cover",
   label,
   failureText,
+  allowDownscaling,
   className,
   style,
 }: ImageFrameProps): ReactNode {
@@ -52,6 +55,7 @@ export function ImageFrame({
           // The default disk cache would keep a copy of a deleted photo.
           cachePolicy="memory"
           contentFit={contentFit}
+          allowDownscaling={allowDownscaling}
           accessible={label !== undefined}
           accessibilityLabel={label ?? ""}
           onError={() => setFailedUri(uri)}
@@ -62,7 +66,7 @@ export function ImageFrame({
   );
 }
 
-interface PhotoImageProps extends Omit<ImageFrameProps, "uri" | "failureText"> {
+interface PhotoImageProps extends Omit<ImageFrameProps, "uri" | "failureText" | "allowDownscaling"> {
   fileName: string;
   resolution?: "thumbnail" | "full";
 }
@@ -75,6 +79,7 @@ export function PhotoImage({ fileName, resolution = "thumbnail", ...frameProps }
     <ImageFrame
       uri={photoStorage.getUri(isFullSize ? fileName : getThumbnailFileName(fileName))}
       failureText={isFullSize ? "This photo is no longer on this phone." : undefined}
+      allowDownscaling={!isFullSize}
       {...frameProps}
     />
   );

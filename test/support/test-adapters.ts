@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Adapters } from "@/adapters/adapters";
 import { createDatabase } from "@/db/database";
+import { createMemoryPhotoLibrary } from "@/dev/stand-ins/memory-photo-library";
 import { createMemoryReminderScheduler } from "@/dev/stand-ins/memory-reminder-scheduler";
 import { createMemoryPhotoStorage } from "@/test/support/memory-photo-storage";
 import { createScriptedDialogs } from "@/test/support/scripted-dialogs";
@@ -13,12 +14,16 @@ async function createDefaultAdapters() {
   const database = createDatabase(() => openSqlJsConnection());
   await database.open();
   const clock = createTestClock();
+  const reminderScheduler = createMemoryReminderScheduler({ permission: "granted" });
   return {
     database,
     clock,
     photoStorage: createMemoryPhotoStorage(clock),
     photoPicker: createScriptedPhotoPicker(),
-    reminderScheduler: createMemoryReminderScheduler({ permission: "granted" }),
+    photoLibrary: createMemoryPhotoLibrary(),
+    reminderScheduler,
+    reminderRegistry: reminderScheduler.registry,
+    notificationResponses: reminderScheduler.responses,
     dialogs: createScriptedDialogs(),
     DatePicker: TestDatePicker,
     locale: { languageTag: "en-US", regionCode: "US", currencyCode: "USD", decimalSeparator: "." },
