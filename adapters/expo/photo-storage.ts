@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator, type ImageRef, type ImageResult, SaveFormat } from "expo-image-manipulator";
+import { Platform } from "react-native";
 import type { EncodeOptions, PhotoStorage } from "@/adapters/photo-storage";
 
 /** The iOS container path changes with each app update, so only file names are stored. */
@@ -45,7 +46,9 @@ export const expoPhotoStorage: PhotoStorage = {
   async encodeImage(sourceUri, fileName, options) {
     const { uri, width, height } = await encodeJpeg(sourceUri, options);
     try {
-      await assertCompleteJpeg(new File(uri));
+      if (Platform.OS === "android") {
+        await assertCompleteJpeg(new File(uri));
+      }
       await new File(uri).move(getFile(fileName));
     } finally {
       deleteFileIfPresent(new File(uri));

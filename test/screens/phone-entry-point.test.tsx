@@ -1,0 +1,60 @@
+import { render, screen } from "@testing-library/react-native";
+import { registerRootComponent } from "expo";
+import { Directory, Paths } from "expo-file-system";
+import "@/main";
+
+const mockExcludeDirectory = jest.fn(async (_url: string) => {});
+
+jest.mock("expo", () => {
+  const expo = jest.requireActual("expo");
+  return {
+    ...expo,
+    registerRootComponent: jest.fn(),
+    requireOptionalNativeModule: (name) =>
+      name === "BackupExclusion" ? { excludeDirectory: mockExcludeDirectory } : expo.requireOptionalNativeModule(name),
+  };
+});
+
+// In jest-expo, the native notification modules return neither subscriptions nor results.
+jest.mock("expo-notifications", () => ({
+  ...jest.requireActual("expo-notifications"),
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  getAllScheduledNotificationsAsync: async () => [],
+  getLastNotificationResponse: () => null,
+  getPermissionsAsync: async () => ({ status: "undetermined", granted: false, canAskAgain: true }),
+  setNotificationHandler() {},
+}));
+
+jest.mock("expo-sqlite", () => ({
+  defaultDatabaseDirectory: "/mock/document/SQLite",
+  async openDatabaseAsync() {
+    const connection = await require("@/test/support/sql-js-connection").openSqlJsConnection();
+    return { execAsync: connection.executeScript, getAllAsync: connection.execute };
+  },
+}));
+
+// Only Metro implements `require.context`, from which AppRoot reads the routes.
+jest.mock("@/components/app/app-root", () => {
+  const { ExpoRoot } = require("expo-router");
+  const { getMockContext } = require("expo-router/testing-library");
+  const { AdaptersContext } = require("@/hooks/use-adapters");
+  const routeContext = getMockContext("./app");
+  return {
+    AppRoot: ({ adapters }) => (
+      <AdaptersContext value={adapters}>
+        <ExpoRoot context={routeContext} location="/" />
+      </AdaptersContext>
+    ),
+  };
+});
+
+const [RootComponent] = jest.mocked(registerRootComponent).mock.lastCall!;
+
+test("main.tsx opens the Journal on storage that is excluded from iCloud backups", async () => {
+  await render(<RootComponent />);
+
+  expect(await screen.findByRole("heading", { name: "Journal" }, { timeout: 60_000 })).toBeOnTheScreen();
+  const photoDirectory = new Directory(Paths.document, "photos");
+  expect(photoDirectory.exists).toBe(true);
+  expect(mockExcludeDirectory.mock.calls).toEqual([[photoDirectory.uri], ["/mock/document/SQLite"]]);
+});
