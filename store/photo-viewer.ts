@@ -8,3 +8,7 @@ export interface PhotoViewerRequest {
 
 /** Passes the request to the viewer's route, since the photos may belong to an unsaved draft. */
 export const usePhotoViewerStore = create<{ request: PhotoViewerRequest | null }>(() => ({ request: null }));
+
+export function clearPhotoViewerRequest(): void {
+  usePhotoViewerStore.setState({ request: null });
+}

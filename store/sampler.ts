@@ -14,3 +14,7 @@ export interface SamplerRequest {
 
 /** Passes the request to the sampler's route, since a URL cannot carry a callback or unsaved photos. */
 export const useSamplerStore = create<{ request: SamplerRequest | null }>(() => ({ request: null }));
+
+export function clearSamplerRequest(): void {
+  useSamplerStore.setState({ request: null });
+}

@@ -1,0 +1,1 @@
+export { SamplerScreen as default } from "@/components/sampler/sampler-screen";

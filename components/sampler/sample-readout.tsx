@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { NailSwatch } from "@/components/ui/nail-swatch";
+import { Text } from "@/components/ui/text";
+import { useThemeColor } from "@/components/ui/theme";
+
+const SWATCH_HEIGHT = 52;
+/** The readout does not scroll and takes its height from the photo, so its text grows less than elsewhere. */
+const MAX_FONT_SCALE = 1.4;
+
+interface SampleReadoutProps {
+  hex: string | null;
+  /** The shade that `hex` will replace. */
+  currentHex?: string;
+  isDecoding: boolean;
+}
+
+/** The sampled shade, or what to do to get one. Every state has the same height, so the photo does not move. */
+export function SampleReadout({ hex, currentHex, isDecoding }: SampleReadoutProps): ReactNode {
+  const emptyFill = useThemeColor("fill");
+  const indicatorColor = useThemeColor("foreground");
+  const prompt = isDecoding ? "One moment…" : "Tap a nail";
+  const hint = hex === null ? "Pinch or double-tap to zoom" : "Drag the loupe to fine-tune";
+
+  return (
+    <View className="flex-row items-center gap-3.5 px-4 pt-3 pb-4">
+      {currentHex !== undefined && (
+        <View
+          accessible
+          role="img"
+          aria-label={`Current shade ${currentHex}`}
+          className="-mr-2 flex-row items-center gap-1.5"
+        >
+          <NailSwatch fill={currentHex} height={SWATCH_HEIGHT * 0.7} />
+          <Icon name="arrow-right" size={16} color="muted" />
+        </View>
+      )}
+      <View className="items-center justify-center">
+        <NailSwatch fill={hex ?? emptyFill} height={SWATCH_HEIGHT} />
+        {isDecoding && <ActivityIndicator aria-label="Loading photo" color={indicatorColor} className="absolute" />}
+      </View>
+      <View className="flex-1">
+        <Text
+          variant="title"
+          weight="semibold"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.1}
+          aria-live="polite"
+          className="tabular-nums"
+        >
+          {hex ?? prompt}
+        </Text>
+        <Text variant="footnote" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {hint}
+        </Text>
+      </View>
+    </View>
+  );
+}
