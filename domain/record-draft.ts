@@ -36,6 +36,12 @@ export function createRecordDraft(
   return { origin, initialRecord, initialFields: fields, fields };
 }
 
+/** Returns a draft of the stored `record` with the changes of `draft`, which started from an older version of it. */
+export function rebaseDraft(draft: RecordDraft, record: ManicureRecord, decimalSeparator: string): RecordDraft {
+  const newDraft = createRecordDraft("edit", record, decimalSeparator);
+  return { ...newDraft, fields: { ...newDraft.fields, ...pickChangedFields(draft.fields, draft.initialFields) } };
+}
+
 export function hasDraftChanges(draft: RecordDraft): boolean {
   return !isEqual(draft.fields, draft.initialFields);
 }

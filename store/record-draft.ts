@@ -1,4 +1,6 @@
 import { create } from "zustand";
+import { insertPhoto } from "@/domain/draft-prefill";
+import type { Photo } from "@/domain/photo";
 import type { RecordDraft, RecordDraftFields } from "@/domain/record-draft";
 
 /** The draft that the Record Editor has open, shared with the screens that it presents. */
@@ -9,4 +11,15 @@ export function updateDraftFields(getChanges: (fields: RecordDraftFields) => Par
   useRecordDraftStore.setState(({ draft }) => ({
     draft: draft && { ...draft, fields: { ...draft.fields, ...getChanges(draft.fields) } },
   }));
+}
+
+export function setDraftFields(changes: Partial<RecordDraftFields>): void {
+  updateDraftFields(() => changes);
+}
+
+export function addDraftPhoto(photo: Photo): void {
+  const { draft } = useRecordDraftStore.getState();
+  if (draft !== null) {
+    setDraftFields({ photos: insertPhoto(draft, photo) });
+  }
 }

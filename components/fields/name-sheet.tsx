@@ -1,0 +1,100 @@
+import uniqBy from "lodash-es/uniqBy";
+import { type ReactNode, useState } from "react";
+import { OptionList } from "@/components/fields/option-list";
+import { Card } from "@/components/ui/card";
+import { FieldError } from "@/components/ui/field-error";
+import { ListRow } from "@/components/ui/list-row";
+import { QueryContent } from "@/components/ui/query-content";
+import { SearchField } from "@/components/ui/search-field";
+import { Sheet } from "@/components/ui/sheet";
+import { listNames, type NameTable } from "@/db/names";
+import { salonNameSchema, tagNameSchema } from "@/domain/field-schemas";
+import { collapseWhitespace, getNameKey, matchesSearch } from "@/domain/text";
+import { useDatabaseQuery } from "@/hooks/use-database-query";
+
+const TABLE_OPTIONS = {
+  salons: { title: "Salon", noun: "salon", schema: salonNameSchema, optionRole: "radio" },
+  tags: { title: "Tags", noun: "tag", schema: tagNameSchema, optionRole: "checkbox" },
+} as const;
+
+interface NameSheetProps {
+  table: NameTable;
+  selectedNames: readonly string[];
+  /** Returns the message to show when `name` cannot be selected. */
+  onSelect: (name: string) => string | undefined;
+  onDeselect: (name: string) => void;
+  onClose: () => void;
+}
+
+/** Picks stored salons or tags, or takes a new name. Mount it to open it. Closing it keeps a typed name. */
+export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose }: NameSheetProps): ReactNode {
+  const { title, noun, schema, optionRole } = TABLE_OPTIONS[table];
+  const namesQuery = useDatabaseQuery(listNames, table);
+  const [text, setText] = useState("");
+  const [error, setError] = useState<string>();
+
+  const names = uniqBy([...(namesQuery.data ?? []), ...selectedNames], getNameKey);
+  const selectedKeys = new Set(selectedNames.map(getNameKey));
+  const typedName = collapseWhitespace(text);
+  const existingName = names.find((name) => getNameKey(name) === getNameKey(typedName));
+  const options = names
+    .filter((name) => matchesSearch(name, text))
+    .map((name) => ({ key: name, title: name, isSelected: selectedKeys.has(getNameKey(name)) }));
+
+  function changeText(newText: string): void {
+    setText(newText);
+    setError(undefined);
+  }
+
+  /** Returns false when `name` was refused. */
+  function selectName(name: string): boolean {
+    const message = schema.safeParse(name).error?.issues[0]?.message ?? onSelect(name);
+    setError(message);
+    if (message === undefined) {
+      setText("");
+    }
+    return message === undefined;
+  }
+
+  function submitText(): boolean {
+    return typedName === "" || selectName(existingName ?? typedName);
+  }
+
+  function closeSheet(): void {
+    // Once the error is visible, a second attempt closes the sheet without the refused name.
+    if (error !== undefined || submitText()) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet isVisible title={title} height="full" onClose={closeSheet}>
+      <SearchField
+        aria-label={`Find or add a ${noun}`}
+        placeholder={`Find or add a ${noun}`}
+        autoCapitalize="words"
+        returnKeyType="done"
+        submitBehavior="submit"
+        value={text}
+        onChangeText={changeText}
+        onSubmitEditing={submitText}
+      />
+      <FieldError message={error} className="pt-0" />
+      {typedName !== "" && existingName === undefined && (
+        <Card>
+          <ListRow title={`Add “${typedName}”`} icon="add" color="primary" trailing={null} onPress={submitText} />
+        </Card>
+      )}
+      <QueryContent query={namesQuery}>
+        {() => (
+          <OptionList
+            options={options}
+            optionRole={optionRole}
+            emptyMessage={typedName === "" ? `Type a name to add your first ${noun}.` : undefined}
+            onPress={(name) => (selectedKeys.has(getNameKey(name)) ? onDeselect(name) : selectName(name))}
+          />
+        )}
+      </QueryContent>
+    </Sheet>
+  );
+}

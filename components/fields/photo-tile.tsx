@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { PhotoImage } from "@/components/ui/photo-image";
+import { Pressable } from "@/components/ui/pressable";
+import { Text } from "@/components/ui/text";
+import { useThemeColor } from "@/components/ui/theme";
+import { type Photo, PHOTO_ROLE_LABELS } from "@/domain/photo";
+
+const TILE_CLASSES = "aspect-5/6 overflow-hidden rounded-2xl border-continuous";
+
+interface PhotoTileProps {
+  photo: Photo;
+  /** Such as "Photo 1 of 3". */
+  positionLabel: string;
+  showsRole: boolean;
+  onPress: () => void;
+}
+
+export function PhotoTile({ photo, positionLabel, showsRole, onPress }: PhotoTileProps): ReactNode {
+  const roleLabel = PHOTO_ROLE_LABELS[photo.role];
+  return (
+    <Pressable
+      aria-label={showsRole ? `${positionLabel}, ${roleLabel}` : positionLabel}
+      accessibilityHint="Shows options for this photo"
+      onPress={() => onPress()}
+      className={TILE_CLASSES}
+    >
+      <PhotoImage fileName={photo.fileName} className="absolute inset-0" />
+      <View className="flex-1 items-start justify-end p-1.5">
+        <View className="max-w-full flex-row items-center rounded-full bg-scrim/60 px-1.5 py-0.5">
+          {showsRole && (
+            <Text
+              variant="footnote"
+              weight="semibold"
+              color="on-scrim"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+              className="shrink pl-0.5"
+            >
+              {roleLabel}
+            </Text>
+          )}
+          <Icon name={showsRole ? "chevron-down" : "more"} size={showsRole ? 14 : 18} color="on-scrim" />
+        </View>
+      </View>
+    </Pressable>
+  );
+}
+
+export function PendingPhotoTile(): ReactNode {
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Adding photo"
+      className={`${TILE_CLASSES} items-center justify-center bg-fill`}
+    >
+      <ActivityIndicator color={useThemeColor("muted")} aria-hidden />
+    </View>
+  );
+}
