@@ -1,0 +1,131 @@
+import { FlashList } from "@shopify/flash-list";
+import chunk from "lodash-es/chunk";
+import range from "lodash-es/range";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { ScrollView, View } from "react-native";
+import { AssetCell } from "@/components/import/asset-cell";
+import { MonthHeader } from "@/components/import/month-header";
+import { EmptyState } from "@/components/ui/empty-state";
+import { LoadFailure } from "@/components/ui/query-content";
+import { SCREEN_MARGIN } from "@/components/ui/screen";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
+import { listImportedAssetIds } from "@/db/imported-assets";
+import type { AssetSection, LibraryAsset } from "@/domain/library-asset";
+import { useDatabaseQuery } from "@/hooks/use-database-query";
+import { type LibraryAssets, useLibraryAssets } from "@/hooks/use-library-assets";
+import { type AssetList, isMonthComplete } from "@/services/asset-pager";
+import { retainSelection } from "@/store/import-selection";
+
+const COLUMN_COUNT = 3;
+const COLUMN_INDEXES = range(COLUMN_COUNT);
+const SKELETON_ROW_COUNT = 4;
+
+type GridItem =
+  | { type: "header"; key: string; section: AssetSection }
+  | { type: "row"; key: string; assets: readonly LibraryAsset[] };
+
+/** The library's photos of `year`, or of all years, by month. Give it a new `key` when `year` changes. */
+export function AssetGrid({ year, header }: { year: number | null; header: ReactElement | null }): ReactNode {
+  const assets = useLibraryAssets(year);
+  const importedIds = useDatabaseQuery(listImportedAssetIds);
+  const list = assets.data;
+
+  useEffect(() => {
+    // A selected photo can be deleted, or removed from limited access, while this screen is open.
+    if (year === null && list?.isComplete) {
+      retainSelection(list.sections.flatMap((section) => section.assets));
+    }
+  }, [year, list]);
+
+  if (list && importedIds.data && list.sections.length > 0) {
+    return <LoadedGrid list={list} importedIds={new Set(importedIds.data)} assets={assets} header={header} />;
+  }
+  const failedQuery = [importedIds, assets].find((query) => query.hasFailed);
+  if (!failedQuery && !(list && importedIds.data)) {
+    return <GridSkeleton />;
+  }
+  return (
+    <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+      {header}
+      {failedQuery ? (
+        <LoadFailure onRetry={failedQuery.retry} />
+      ) : (
+        <EmptyState
+          icon="photos"
+          title={year === null ? "No photos here yet" : `No photos from ${year}`}
+          message={year === null ? "Add some to your library and they’ll show up here." : "Try another year."}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+interface LoadedGridProps {
+  list: AssetList;
+  importedIds: ReadonlySet<string>;
+  assets: LibraryAssets;
+  header: ReactElement | null;
+}
+
+function LoadedGrid({ list, importedIds, assets, header }: LoadedGridProps): ReactNode {
+  const { hasFailed, retry, loadMonth, loadNextPage } = assets;
+
+  function renderItem({ item }: { item: GridItem }): ReactElement {
+    if (item.type === "header") {
+      const { section } = item;
+      const isComplete = isMonthComplete(list, section.month);
+      return <MonthHeader section={section} isComplete={isComplete} importedIds={importedIds} loadMonth={loadMonth} />;
+    }
+    return (
+      <View className="flex-row gap-0.5 pb-0.5">
+        {COLUMN_INDEXES.map((index) => {
+          const asset = item.assets[index];
+          return (
+            <View key={index} className="aspect-square flex-1">
+              {asset && <AssetCell asset={asset} isImported={importedIds.has(asset.id)} />}
+            </View>
+          );
+        })}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={list.sections.flatMap(buildGridItems)}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListFooterComponent={hasFailed ? <LoadFailure onRetry={retry} /> : null}
+      contentContainerStyle={{ paddingBottom: SCREEN_MARGIN }}
+    />
+  );
+}
+
+function buildGridItems(section: AssetSection): GridItem[] {
+  const rows = chunk(section.assets, COLUMN_COUNT).map((assets, index): GridItem => ({
+    type: "row",
+    key: `${section.month}/${index}`,
+    assets,
+  }));
+  return [{ type: "header", key: section.month, section }, ...rows];
+}
+
+function GridSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup className="flex-1 gap-0.5 overflow-hidden">
+      <Skeleton className="m-4 h-3 w-28" />
+      {range(SKELETON_ROW_COUNT).map((rowIndex) => (
+        <View key={rowIndex} className="flex-row gap-0.5">
+          {COLUMN_INDEXES.map((index) => (
+            <Skeleton key={index} className="aspect-square flex-1 rounded-none" />
+          ))}
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}

@@ -1,0 +1,70 @@
+import { usePreventRemove } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { ModalHeader } from "@/components/ui/headers";
+import { KeepAwake } from "@/components/ui/keep-awake";
+import { ImageFrame } from "@/components/ui/photo-image";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { Skeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { formatCount } from "@/domain/text";
+import { useAdapters } from "@/hooks/use-adapters";
+import type { ImportProgress } from "@/services/import-photos";
+
+const PHOTO_CLASSES = "mb-4 size-56 rounded-3xl border-continuous";
+
+interface ImportProgressScreenProps {
+  /** Null until the first photo starts. */
+  progress: ImportProgress | null;
+  onCancel: () => void;
+}
+
+export function ImportProgressScreen({ progress, onCancel }: ImportProgressScreenProps): ReactNode {
+  const { dialogs } = useAdapters();
+
+  async function confirmCancel(): Promise<void> {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: "Stop importing?",
+      message: "The photos imported so far stay in your journal.",
+      confirmLabel: "Stop",
+      cancelLabel: "Keep importing",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      onCancel();
+    }
+  }
+
+  // The removal is not repeated: the result screen has yet to report the totals and schedule the reminder.
+  usePreventRemove(true, () => void confirmCancel());
+
+  return (
+    <ScrollScreen
+      header={<ModalHeader title="Import" />}
+      footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
+    >
+      <KeepAwake />
+      <View className="grow items-center justify-center gap-3 px-6 py-8">
+        {progress ? (
+          <ImageFrame uri={progress.asset.uri} className={PHOTO_CLASSES} />
+        ) : (
+          <Skeleton className={PHOTO_CLASSES} />
+        )}
+        <Text role="heading" variant="title" className="text-center">
+          Importing
+        </Text>
+        <Text variant="callout" color="muted" className="text-center tabular-nums">
+          {progress
+            ? `${(progress.index + 1).toLocaleString("en-US")} of ${formatCount(progress.totalCount, "photo")}`
+            : "Getting ready"}
+        </Text>
+        <ProgressBar label="Import progress" fraction={progress ? progress.index / progress.totalCount : 0} />
+        <Text variant="footnote" color="muted" className="mt-1 text-center">
+          Keep Topcoat open. Photos in the cloud can take a little longer.
+        </Text>
+      </View>
+    </ScrollScreen>
+  );
+}

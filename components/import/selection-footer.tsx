@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { Pressable } from "@/components/ui/pressable";
+import { Text } from "@/components/ui/text";
+import { mergeClassNames } from "@/components/ui/theme";
+import { countCombinedRecords } from "@/domain/import-plan";
+import type { LibraryAsset } from "@/domain/library-asset";
+import { formatCount } from "@/domain/text";
+import { useCurrentDate } from "@/hooks/use-clock";
+import { useImportSelectionStore } from "@/store/import-selection";
+
+const COMBINE_LABEL = "Combine photos from the same day";
+/** The footer does not scroll, and must leave room for the grid. */
+const MAX_FOOTER_FONT_SCALE = 1.4;
+
+interface SelectionFooterProps {
+  onImport: (assets: readonly LibraryAsset[], combinesSameDay: boolean) => void;
+}
+
+export function SelectionFooter({ onImport }: SelectionFooterProps): ReactNode {
+  const assets = [...useImportSelectionStore((selection) => selection.assets).values()];
+  const combinedCount = countCombinedRecords(assets, useCurrentDate());
+  const [combinesSameDay, setCombinesSameDay] = useState(false);
+  return (
+    <>
+      {combinedCount < assets.length && (
+        <Pressable
+          role="checkbox"
+          aria-label={COMBINE_LABEL}
+          aria-checked={combinesSameDay}
+          onPress={() => setCombinesSameDay(!combinesSameDay)}
+          className="min-h-13 flex-row items-center gap-3 rounded-2xl border-continuous bg-card px-4 py-2"
+        >
+          <View className="flex-1">
+            <Text variant="subhead" weight="medium" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
+              {COMBINE_LABEL}
+            </Text>
+            <Text variant="footnote" color="muted" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
+              {`Adds ${formatCount(combinesSameDay ? combinedCount : assets.length, "manicure")} to your journal`}
+            </Text>
+          </View>
+          <View
+            className={mergeClassNames(
+              "size-6.5 items-center justify-center rounded-lg border-[1.5px]",
+              combinesSameDay ? "border-primary bg-primary" : "border-muted",
+            )}
+          >
+            {combinesSameDay && <Icon name="check" size={16} color="on-primary" />}
+          </View>
+        </Pressable>
+      )}
+      <Button
+        label={assets.length > 0 ? `Import ${formatCount(assets.length, "photo")}` : "Select photos to import"}
+        variant={assets.length > 0 ? "primary" : "secondary"}
+        isDisabled={assets.length === 0}
+        onPress={() => onImport(assets, combinesSameDay)}
+      />
+    </>
+  );
+}
