@@ -5,6 +5,7 @@ import { getStoredFileNames } from "@/domain/photo";
 
 /** Stores a photo of `look` as `fileName`. It is small enough to be its own thumbnail, which halves the encoding time. */
 export async function writeLookFiles(photoStorage: PhotoStorage, look: Look, fileName: string): Promise<void> {
-  const bytes = await renderLook(look, DEMO_PHOTO_SIZE);
-  await Promise.all(getStoredFileNames(fileName).map((name) => photoStorage.writeFile(name, bytes)));
+  const [fullSizeName, thumbnailName] = getStoredFileNames(fileName);
+  await photoStorage.writeFile(fullSizeName, await renderLook(look, DEMO_PHOTO_SIZE));
+  await photoStorage.copyFile(fullSizeName, thumbnailName);
 }

@@ -1,5 +1,4 @@
 import { chromium } from "@playwright/test";
-import which from "which";
 import {
   drawBackground,
   drawGlossyNail,
@@ -8,6 +7,7 @@ import {
   drawNailSilhouette,
   type NailPalette,
 } from "@/dev/icons/icon-artwork";
+import playwrightConfig from "@/playwright.config";
 
 const LIGHT_PALETTE: NailPalette = { light: "#EE5C8E", base: "#C2255C", dark: "#84103C" };
 const DARK_PALETTE: NailPalette = { light: "#FFADC8", base: "#FF7AA5", dark: "#D23F74" };
@@ -29,7 +29,7 @@ const ICONS = [
 ];
 
 async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: await which("chromium") });
+  const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
   const page = await browser.newPage({ viewport: { width: 1100, height: 1100 } });
   for (const { name, size, content } of ICONS) {
     await page.setContent(`<svg width="${size}" height="${size}" viewBox="-512 -512 1024 1024">${content}</svg>`);

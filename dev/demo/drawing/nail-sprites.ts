@@ -64,7 +64,7 @@ function createNailSprites(shape: NailShape, length: NailLength): NailSprites {
     const windowDistance = Math.hypot(((across + 0.4) / 0.16) ** 2, ((along - 0.44) / 0.29) ** 2);
     const mullion = 1 - 0.8 * getPulse(0.31 - 0.05 * across, 0.022, along);
     const keyLight = smoothstep(1.15, 0.7, windowDistance) * mullion * (0.95 - 0.6 * smoothstep(0.3, 0.8, along));
-    const sheen = 0.15 * getPulse(-0.3, 0.75, across) * getPulse(0.45, 0.6, along);
+    const sheen = 0.17 * getPulse(-0.48, 0.56, across) * getPulse(0.45, 0.6, along);
     const rimLight = 0.3 * smoothstep(0.11, 0.04, Math.abs(across - 0.7)) * getPulse(0.42, 0.36, along);
     pixel[0] = pixel[1] = pixel[2] = 255;
     pixel[3] = 255 * (1 - (1 - keyLight) * (1 - sheen) * (1 - rimLight));
