@@ -39,6 +39,12 @@ CREATE TABLE records (
 -- The Journal's sort key, followed by the columns that it filters on, so a search reads only this index.
 CREATE INDEX records_by_journal_order ON records (date, created_at, id, favorite, shape, search_text);
 CREATE INDEX records_by_salon ON records (salon_id, date, wear_rating) WHERE salon_id IS NOT NULL;
+-- Covers the columns that polish statistics read through colors.record_id.
+CREATE INDEX records_by_id_with_wear ON records (id, date, created_at, wear_rating);
+CREATE INDEX records_by_price_date ON records (date, currency, price) WHERE price IS NOT NULL;
+CREATE INDEX records_by_wear_rating ON records (wear_rating, date, created_at) WHERE wear_rating IS NOT NULL;
+CREATE INDEX records_by_finish_rating ON records (finish_rating, date, created_at) WHERE finish_rating IS NOT NULL;
+CREATE INDEX records_by_design_rating ON records (design_rating, date, created_at) WHERE design_rating IS NOT NULL;
 CREATE INDEX records_by_source ON records (source_record_id) WHERE source_record_id IS NOT NULL;
 CREATE INDEX records_by_idea ON records (from_idea_id) WHERE from_idea_id IS NOT NULL;
 
@@ -103,6 +109,7 @@ CREATE TABLE colors (
 ) STRICT, WITHOUT ROWID;
 
 CREATE INDEX colors_by_polish ON colors (polish_key);
+CREATE INDEX colors_by_hex ON colors (hex);
 
 CREATE TABLE nails (
   id INTEGER PRIMARY KEY,

@@ -1,0 +1,46 @@
+import { subMonths } from "date-fns/subMonths";
+import { formatCalendarDate, formatDisplayDate, parseCalendarDate } from "@/domain/calendar-date";
+import type { WearStatistics } from "@/domain/wear-statistics";
+
+// A month is a `YYYY-MM` string.
+
+const TREND_MONTH_COUNT = 12;
+export const TOP_RECORD_COUNT = 3;
+
+export interface MonthColors {
+  month: string;
+  hexes: string[];
+}
+
+export interface MonthSpending {
+  month: string;
+  /** In minor units. Null when the month has no record priced in the currency. */
+  amount: number | null;
+}
+
+export interface Spending {
+  currency: string;
+  /** Oldest first. */
+  months: MonthSpending[];
+  /** In minor units. */
+  totalAmount: number;
+  otherCurrencyRecordCount: number;
+}
+
+export interface SalonStatistics extends WearStatistics {
+  id: string;
+  name: string;
+  /** The number of distinct days with a record. */
+  visitCount: number;
+}
+
+/** Returns the 12 calendar months that end with the month of `currentDate`, oldest first. */
+export function listTrendMonths(currentDate: string): string[] {
+  return Array.from({ length: TREND_MONTH_COUNT }, (_, index) =>
+    formatCalendarDate(subMonths(parseCalendarDate(currentDate), TREND_MONTH_COUNT - 1 - index)).slice(0, 7),
+  );
+}
+
+export function formatMonth(month: string, style: "month" | "monthAndYear"): string {
+  return formatDisplayDate(`${month}-01`, style);
+}
