@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { isCalendarDate } from "@/domain/calendar-date";
+import { parseHexColor } from "@/domain/color";
 import { isKnownCurrency } from "@/domain/currency";
 import {
   createNameSchema,
@@ -15,10 +16,20 @@ import { MANICURE_TYPES, RATING_VALUES } from "@/domain/record";
 
 export const COLOR_LIMIT_MESSAGE = `You can add up to ${LIMITS.colorsPerRecord} colors.`;
 
-export const polishSchema = z.object({
+const polishSchema = z.object({
   brand: createNameSchema("A brand"),
   code: createNameSchema("A code"),
   hex: z.string().regex(/^#[0-9A-F]{6}$/, "Enter a color like #C2255C."),
+});
+
+/** Validates the color form, whose `hex` is the text as typed. */
+export const polishFormSchema = polishSchema.extend({
+  hex: z
+    .string()
+    .trim()
+    .min(1, "Choose a shade.")
+    .overwrite((text) => parseHexColor(text) ?? text)
+    .pipe(polishSchema.shape.hex),
 });
 
 const nailSchema = z.object({
@@ -53,5 +64,5 @@ export const recordFieldsSchema = z
   })
   .refine(({ photos, colors }) => photos.length > 0 || colors.length > 0, {
     path: ["photos"],
-    message: "Add a photo or a color",
+    error: "Add a photo or a color",
   });

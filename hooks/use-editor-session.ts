@@ -18,8 +18,8 @@ interface EditorSessionOptions {
   onPhotoStored: (photo: Photo) => void;
 }
 
-/** "invalid" includes a photo that failed while the save waited for it. "failed" sets `saveErrorMessage`. */
-type SaveOutcome = "saved" | "invalid" | "failed";
+/** "photo-failed" sets `photoIntake.failure`, and "failed" sets `saveErrorMessage`. */
+type SaveOutcome = "saved" | "invalid" | "photo-failed" | "failed";
 
 interface EditorSession {
   photoIntake: PhotoIntake;
@@ -83,7 +83,7 @@ export function useEditorSession(options: EditorSessionOptions): EditorSession {
   async function commitAfterPhotos(commit: () => Promise<boolean>): Promise<SaveOutcome> {
     setStatus("awaiting-photos");
     if (!(await photoIntake.waitForPhotos())) {
-      return "invalid";
+      return "photo-failed";
     }
     setStatus("committing");
     return (await commit()) ? "saved" : "invalid";

@@ -35,6 +35,7 @@ export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose 
 
   const names = uniqBy([...(namesQuery.data ?? []), ...selectedNames], getNameKey);
   const selectedKeys = new Set(selectedNames.map(getNameKey));
+  const singleSelection = optionRole === "radio" ? selectedNames[0] : undefined;
   const typedName = collapseWhitespace(text);
   const existingName = names.find((name) => getNameKey(name) === getNameKey(typedName));
   const options = names
@@ -54,6 +55,14 @@ export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose 
       setText("");
     }
     return message === undefined;
+  }
+
+  function pressOption(name: string): void {
+    if (optionRole === "checkbox" && selectedKeys.has(getNameKey(name))) {
+      onDeselect(name);
+    } else {
+      selectName(name);
+    }
   }
 
   function submitText(): boolean {
@@ -85,13 +94,24 @@ export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose 
           <ListRow title={`Add “${typedName}”`} icon="add" color="primary" trailing={null} onPress={submitText} />
         </Card>
       )}
+      {typedName === "" && singleSelection !== undefined && (
+        <Card>
+          <ListRow
+            title={`No ${noun}`}
+            icon="close"
+            color="primary"
+            trailing={null}
+            onPress={() => onDeselect(singleSelection)}
+          />
+        </Card>
+      )}
       <QueryContent query={namesQuery}>
         {() => (
           <OptionList
             options={options}
             optionRole={optionRole}
             emptyMessage={typedName === "" ? `Type a name to add your first ${noun}.` : undefined}
-            onPress={(name) => (selectedKeys.has(getNameKey(name)) ? onDeselect(name) : selectName(name))}
+            onPress={pressOption}
           />
         )}
       </QueryContent>

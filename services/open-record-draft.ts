@@ -1,0 +1,67 @@
+import type { Adapters } from "@/adapters/adapters";
+import type { Transaction } from "@/adapters/database";
+import { listRecordDrafts } from "@/db/drafts";
+import { getIdea } from "@/db/ideas";
+import { getRecord } from "@/db/record-queries";
+import { formatCalendarDate } from "@/domain/calendar-date";
+import { getIdeaPrefill, getWearAgainPrefill } from "@/domain/draft-prefill";
+import { createBlankRecord, type ManicureRecord } from "@/domain/record";
+import { createRecordDraft, rebaseDraft, type RecordDraft } from "@/domain/record-draft";
+
+/** At most one is set. With none, the editor opens a blank record. */
+export type EditorTarget = Partial<Record<"recordId" | "draftId" | "sourceRecordId" | "ideaId", string>>;
+
+export interface OpenedDraft {
+  draft: RecordDraft;
+  /** True when `draft` continues a stored draft. */
+  isRestored: boolean;
+}
+
+/** Returns the draft to edit, without storing anything. Resolves to null when `target` no longer exists. */
+export function openRecordDraft(
+  { database, clock, locale, generateId }: Pick<Adapters, "database" | "clock" | "locale" | "generateId">,
+  { recordId, draftId, sourceRecordId, ideaId }: EditorTarget,
+  defaultCurrency: string,
+): Promise<OpenedDraft | null> {
+  function startDraft(origin: RecordDraft["origin"], prefill?: Partial<ManicureRecord>): OpenedDraft {
+    const currentTime = clock.getCurrentTime();
+    const blankRecord = createBlankRecord({
+      id: generateId(),
+      date: formatCalendarDate(currentTime),
+      currency: defaultCurrency,
+      createdAt: currentTime.toISOString(),
+    });
+    const draft = createRecordDraft(origin, { ...blankRecord, ...prefill }, locale.decimalSeparator);
+    return { draft, isRestored: false };
+  }
+
+  return database.read(async (transaction) => {
+    const existingId = recordId ?? draftId;
+    if (existingId !== undefined) {
+      return openExisting(transaction, existingId, locale.decimalSeparator);
+    }
+    if (sourceRecordId !== undefined) {
+      const source = await getRecord(transaction, sourceRecordId);
+      return source && startDraft("wear-again", getWearAgainPrefill(source, generateId));
+    }
+    if (ideaId !== undefined) {
+      const idea = await getIdea(transaction, ideaId);
+      return idea?.status === "open" ? startDraft("idea", getIdeaPrefill(idea, generateId)) : null;
+    }
+    return startDraft("new");
+  });
+}
+
+/** A draft has the id of the record that it saves to, so `id` can identify either or both. */
+async function openExisting(
+  transaction: Transaction,
+  id: string,
+  decimalSeparator: string,
+): Promise<OpenedDraft | null> {
+  const record = await getRecord(transaction, id);
+  const storedDraft = (await listRecordDrafts(transaction)).find((draft) => draft.initialRecord.id === id);
+  if (storedDraft === undefined) {
+    return record && { draft: createRecordDraft("edit", record, decimalSeparator), isRestored: false };
+  }
+  return { draft: record ? rebaseDraft(storedDraft, record, decimalSeparator) : storedDraft, isRestored: true };
+}
