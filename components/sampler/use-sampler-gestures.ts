@@ -19,8 +19,8 @@ const TOUCH_SLOP = 8;
 const MAX_TAP_DURATION = 10_000;
 
 interface MarkerDrag {
-  /** From the finger to the marker, so that the marker does not jump when it is grabbed off-center. */
-  offset: Point;
+  /** The marker's position if the drag started on it or on the loupe. Otherwise the marker jumps to the finger. */
+  grabbedAt: Point | null;
   previousImagePoint: Point | null;
 }
 
@@ -74,13 +74,10 @@ export function useSamplerGestures(
       "worklet";
       const previousImagePoint = imagePoint.get();
       const marker = previousImagePoint && toViewportPoint(layout, transform.get(), previousImagePoint);
-      if (marker && isTouchOnLoupe({ x, y }, marker, layout.viewport)) {
-        markerDrag.set({ offset: { x: marker.x - x, y: marker.y - y }, previousImagePoint });
-      } else {
-        markerDrag.set(isTransformZoomed(transform.get()) ? null : { offset: { x: 0, y: 0 }, previousImagePoint });
-      }
+      const grabbedAt = marker && isTouchOnLoupe({ x, y }, marker, layout.viewport) ? marker : null;
+      markerDrag.set(grabbedAt || !isTransformZoomed(transform.get()) ? { grabbedAt, previousImagePoint } : null);
     },
-    onUpdate: ({ x, y, changeX, changeY, numberOfPointers }) => {
+    onUpdate: ({ x, y, changeX, changeY, translationX, translationY, numberOfPointers }) => {
       "worklet";
       const drag = markerDrag.get();
       if (drag === null) {
@@ -89,8 +86,10 @@ export function useSamplerGestures(
         // The first finger of a pinch often moves before the second one lands.
         setImagePoint(drag.previousImagePoint);
         markerDrag.set(null);
+      } else if (drag.grabbedAt) {
+        moveMarker({ x: drag.grabbedAt.x + translationX, y: drag.grabbedAt.y + translationY });
       } else {
-        moveMarker({ x: x + drag.offset.x, y: y + drag.offset.y });
+        moveMarker({ x, y });
       }
     },
     onDeactivate: ({ velocityX, velocityY, canceled }) => {
