@@ -40,3 +40,8 @@ export function searchPolishes(polishes: readonly PolishUsage[], searchText: str
     return terms.every((term) => text.includes(term));
   });
 }
+
+/** Returns the text that accompanies `getPolishName`: the brand when the name is the code, else the color family. */
+export function getPolishSubtitle({ brand, code, hex }: Polish): string {
+  return (code && brand) || getColorFamily(hex);
+}

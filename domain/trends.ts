@@ -1,10 +1,11 @@
 import { subMonths } from "date-fns/subMonths";
 import { formatCalendarDate, formatDisplayDate, parseCalendarDate } from "@/domain/calendar-date";
+import { getMinorUnitsPerMajorUnit } from "@/domain/currency";
 import type { WearStatistics } from "@/domain/wear-statistics";
 
 // A month is a `YYYY-MM` string.
 
-const TREND_MONTH_COUNT = 12;
+export const TREND_MONTH_COUNT = 12;
 export const TOP_RECORD_COUNT = 3;
 
 export interface MonthColors {
@@ -43,4 +44,10 @@ export function listTrendMonths(currentDate: string): string[] {
 
 export function formatMonth(month: string, style: "month" | "monthAndYear"): string {
   return formatDisplayDate(`${month}-01`, style);
+}
+
+/** Returns the mean over all 12 months in minor units, rounded to a whole major unit. */
+export function getMonthlyAverage({ totalAmount, currency }: Spending): number {
+  const scale = getMinorUnitsPerMajorUnit(currency);
+  return Math.round(totalAmount / (TREND_MONTH_COUNT * scale)) * scale;
 }

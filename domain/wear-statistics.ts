@@ -26,3 +26,7 @@ export function describeWear({ meanWearRating, ratedCount }: WearStatistics): st
     ? "not rated"
     : `wear ${formatMeanRating(meanWearRating)} from ${formatCount(ratedCount, "rating")}`;
 }
+
+export function formatRatedCount({ ratedCount }: Pick<WearStatistics, "ratedCount">): string {
+  return formatCount(ratedCount, "rated", "rated");
+}

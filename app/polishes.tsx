@@ -1,0 +1,1 @@
+export { PolishesScreen as default } from "@/components/polishes/polishes-screen";

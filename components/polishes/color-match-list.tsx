@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { RecordCard } from "@/components/journal/record-card";
+import { PolishRow } from "@/components/polishes/polish-row";
+import { CollapsibleList } from "@/components/trends/collapsible-list";
+import { EmptyState } from "@/components/ui/empty-state";
+import { QueryContent } from "@/components/ui/query-content";
+import { Section } from "@/components/ui/section";
+import { useIsLargeText } from "@/components/ui/theme";
+import type { RecordSummary } from "@/db/journal";
+import { formatCount } from "@/domain/text";
+import { useDatabaseQuery } from "@/hooks/use-database-query";
+import { findByColor, type PolishMatch } from "@/services/find-by-color";
+
+const MAX_SAME_SHADE_DISTANCE = 0.02;
+const MAX_VERY_CLOSE_DISTANCE = 0.05;
+
+/** The polishes and records whose colors are closest to `hex`. */
+export function ColorMatchList({ hex }: { hex: string }): ReactNode {
+  const query = useDatabaseQuery(findByColor, hex);
+  return (
+    <QueryContent query={query}>
+      {({ polishes, records }) =>
+        records.length === 0 ? (
+          <EmptyState
+            icon="sparkles"
+            title="A new shade for you"
+            message="Nothing you’ve worn comes close. Change the shade to look again."
+          />
+        ) : (
+          <>
+            {polishes.length > 0 && (
+              <CollapsibleList
+                title="Closest polishes"
+                rows={polishes.map((match) => (
+                  <PolishRow key={match.polish.key} polish={match.polish} detail={describeMatch(match)} />
+                ))}
+              />
+            )}
+            <Section title="Closest manicures">
+              <RecordRows records={records} />
+            </Section>
+          </>
+        )
+      }
+    </QueryContent>
+  );
+}
+
+function RecordRows({ records }: { records: readonly RecordSummary[] }): ReactNode {
+  const isLargeText = useIsLargeText();
+  return (
+    <View className="-mx-1.5 flex-row flex-wrap gap-y-3">
+      {records.map((record) => (
+        <View key={record.id} className={isLargeText ? "w-full px-1.5" : "w-1/2 px-1.5"}>
+          <RecordCard record={record} dateStyle="medium" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function describeMatch({ polish, distance }: PolishMatch): string {
+  return `${describeDistance(distance)} · worn ${formatCount(polish.wornCount, "time")}`;
+}
+
+function describeDistance(distance: number): string {
+  if (distance <= MAX_SAME_SHADE_DISTANCE) {
+    return "Same shade";
+  }
+  return distance <= MAX_VERY_CLOSE_DISTANCE ? "Very close" : "Close";
+}
