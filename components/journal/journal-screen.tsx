@@ -1,7 +1,42 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { DraftBanner } from "@/components/editor/draft-banner";
+import { EmptyJournal } from "@/components/journal/empty-journal";
+import { SearchableJournal } from "@/components/journal/searchable-journal";
 import { TabHeader } from "@/components/ui/headers";
+import { IconButton } from "@/components/ui/icon-button";
+import { QueryContent } from "@/components/ui/query-content";
+import { Screen } from "@/components/ui/screen";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { useDatabaseQuery } from "@/hooks/use-database-query";
+import { getJournalOverview } from "@/services/journal-overview";
 
 export function JournalScreen(): ReactNode {
-  return <ScrollScreen header={<TabHeader title="Journal" />}>{null}</ScrollScreen>;
+  const query = useDatabaseQuery(getJournalOverview);
+  const header = (
+    <TabHeader title="Journal">
+      <IconButton icon="settings" aria-label="Settings" onPress={() => router.push("/settings")} />
+      <IconButton icon="add" variant="primary" aria-label="New manicure" onPress={() => router.push("/editor")} />
+    </TabHeader>
+  );
+
+  if (query.data) {
+    return (
+      <Screen header={header}>
+        <SearchableJournal overview={query.data} />
+      </Screen>
+    );
+  }
+  return (
+    <ScrollScreen header={header}>
+      <QueryContent query={query}>
+        {() => (
+          <>
+            <DraftBanner />
+            <EmptyJournal />
+          </>
+        )}
+      </QueryContent>
+    </ScrollScreen>
+  );
 }
