@@ -5,10 +5,14 @@ import "@/main";
 
 const mockExcludeDirectory = jest.fn(async (_url: string) => {});
 
+// In development this module connects to the Metro server.
+jest.mock("@expo/metro-runtime", () => ({}));
+
 jest.mock("expo", () => {
   const expo = jest.requireActual("expo");
   return {
     ...expo,
+    isRunningInExpoGo: () => false,
     registerRootComponent: jest.fn(),
     requireOptionalNativeModule: (name) =>
       name === "BackupExclusion" ? { excludeDirectory: mockExcludeDirectory } : expo.requireOptionalNativeModule(name),
