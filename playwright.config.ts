@@ -3,7 +3,7 @@ import which from "which";
 
 const PORT = 8090;
 
-/** The address of a preview that is already running. When unset, the tests build and serve a production preview. */
+/** The address of a preview that is already running. When unset, the tests start one in production mode. */
 const previewUrl = process.env.PREVIEW_URL;
 
 function findChromium(): string {
@@ -21,8 +21,9 @@ process.env.PREVIEW_RUN_ID ??= String(process.pid);
 
 export default defineConfig({
   testDir: "test/browser",
+  globalSetup: "./test/browser/support/compile-bundle.ts",
   // A run empties its output directory, so concurrent runs against one preview need one each.
-  outputDir: previewUrl ? `test-results/run-${process.env.PREVIEW_RUN_ID}` : "test-results",
+  outputDir: `test-results/${previewUrl ? `run-${process.env.PREVIEW_RUN_ID}` : "production"}`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: previewUrl ? 1 : "50%",
@@ -50,9 +51,10 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `expo export dev --platform web && expo serve dev --port ${PORT}`,
+        command: `expo start dev --no-dev --port ${PORT}`,
         port: PORT,
-        env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-        timeout: 600_000,
+        // CI turns off file watching.
+        env: { CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+        timeout: 120_000,
       },
 });
