@@ -1,7 +1,7 @@
 import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 
-const EXIF_DATE_TIME_PATTERN = /^([1-9]\d{3})[:-](\d{2})[:-](\d{2})[ T](\d{2}:\d{2}:\d{2})/;
+const EXIF_DATE_TIME_PATTERN = /^([12]\d{3})[:-](\d{2})[:-](\d{2})[ T](\d{2}:\d{2}:\d{2})/;
 
 /** Reads EXIF `DateTimeOriginal` as local time and returns an ISO 8601 instant, or null when `text` is no valid time. */
 export function parseExifDateTime(text: string | null): string | null {

@@ -36,9 +36,11 @@ interface EditorSession {
 export function useEditorSession(options: EditorSessionOptions): EditorSession {
   const { draft, hasChanges, isRestored, maxPhotoCount, onPhotoStored } = options;
   const adapters = useAdapters();
-  const [status, setStatus] = useState<"editing" | "awaiting-photos" | "committing" | "closed">("editing");
+  const [status, setStatus] = useState<"editing" | "awaiting-photos" | "committing">("editing");
   const [saveErrorMessage, setSaveErrorMessage] = useState<string>();
   const hasStoredRow = useRef(isRestored);
+  // Set before the next render, because a write that is queued after the commit would bring the draft back.
+  const isRowFrozen = useRef(false);
 
   // A failed write is not reported here: the next change writes again, and Save reports its own failure.
   function storeRow(): Promise<void> {
@@ -65,8 +67,7 @@ export function useEditorSession(options: EditorSessionOptions): EditorSession {
   const needsRow = hasChanges || isRestored || photoIntake.isBusy;
   const synchronizeRow = useEffectEvent(() => (needsRow ? storeRow() : deleteRow()));
   useEffect(() => {
-    // A write that is queued after the commit or the discard would bring the draft back.
-    if (status === "editing") {
+    if (!isRowFrozen.current) {
       void synchronizeRow();
     }
   }, [draft.content, needsRow, status]);
@@ -75,7 +76,7 @@ export function useEditorSession(options: EditorSessionOptions): EditorSession {
     hasChanges: needsRow,
     isLocked: status === "committing",
     onDiscard() {
-      setStatus("closed");
+      isRowFrozen.current = true;
       deleteRow();
     },
   });
@@ -86,6 +87,7 @@ export function useEditorSession(options: EditorSessionOptions): EditorSession {
       return "photo-failed";
     }
     setStatus("committing");
+    isRowFrozen.current = true;
     return (await commit()) ? "saved" : "invalid";
   }
 
@@ -95,9 +97,11 @@ export function useEditorSession(options: EditorSessionOptions): EditorSession {
       setSaveErrorMessage(getUserMessage(error, "That didn’t save. Everything is still here, so try again."));
       return "failed";
     });
-    setStatus(outcome === "saved" ? "closed" : "editing");
     if (outcome === "saved") {
       disableGuard();
+    } else {
+      isRowFrozen.current = false;
+      setStatus("editing");
     }
     return outcome;
   }

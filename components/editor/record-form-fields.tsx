@@ -3,13 +3,14 @@ import { View } from "react-native";
 import { ColorsSection } from "@/components/editor/colors-section";
 import { LastSetupChip } from "@/components/editor/last-setup-chip";
 import { PriceField } from "@/components/editor/price-field";
-import { RatingsSection } from "@/components/editor/ratings-section";
 import { StyleSections } from "@/components/editor/style-sections";
 import { TechnicianField } from "@/components/editor/technician-field";
 import { useColorActions } from "@/components/editor/use-color-actions";
 import { VisitGroup } from "@/components/editor/visit-group";
 import { PhotosField } from "@/components/fields/photos-field";
 import { TagsField } from "@/components/fields/tags-field";
+import { RatingRows } from "@/components/record/rating-rows";
+import { Section } from "@/components/ui/section";
 import { TextField } from "@/components/ui/text-field";
 import { getSuggestedDate, isVisitSetupEmpty } from "@/domain/draft-prefill";
 import type { RecordDraft, RecordFieldErrors } from "@/domain/record-draft";
@@ -30,6 +31,7 @@ interface RecordFormFieldsProps {
 /** Each section receives only its own fields, so a keystroke renders one section. */
 export function RecordFormFields({ draft, errors, photoIntake, getAnchorRef }: RecordFormFieldsProps): ReactNode {
   const { fields, origin } = draft;
+  const { wearRating, finishRating, designRating } = fields;
   const { sampleColor } = useColorActions();
   return (
     <>
@@ -72,11 +74,12 @@ export function RecordFormFields({ draft, errors, photoIntake, getAnchorRef }: R
         <PriceField priceText={fields.priceText} currency={fields.currency} error={errors.price} />
       </View>
       <TagsField tagNames={fields.tagNames} onChange={(tagNames) => setDraftFields({ tagNames })} />
-      <RatingsSection
-        wearRating={fields.wearRating}
-        finishRating={fields.finishRating}
-        designRating={fields.designRating}
-      />
+      <Section title="Ratings">
+        <RatingRows
+          ratings={{ wearRating, finishRating, designRating }}
+          onChange={(field, rating) => setDraftFields({ [field]: rating })}
+        />
+      </Section>
       <View ref={getAnchorRef("notes")} collapsable={false}>
         <TextField
           multiline

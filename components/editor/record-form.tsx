@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import pick from "lodash-es/pick";
 import { type ReactNode, useEffect, useState } from "react";
 import { AccessibilityInfo, Keyboard, View } from "react-native";
+import { DraftNotice } from "@/components/editor/draft-notice";
 import { EditorHeader } from "@/components/editor/editor-header";
 import { ERROR_FIELDS, type ErrorField, RecordFormFields } from "@/components/editor/record-form-fields";
 import { useFieldAnchors } from "@/components/editor/use-field-anchors";
@@ -90,6 +91,7 @@ export function RecordForm({ draft, isRestored }: OpenedDraft): ReactNode {
       }
     >
       <View ref={contentRef} collapsable={false} className={isSaving ? "pointer-events-none gap-3" : "gap-3"}>
+        <DraftNotice origin={draft.origin} isRestored={isRestored} />
         <RecordFormFields
           draft={draft}
           errors={hasTriedSaving ? errors : pick(errors, IMMEDIATE_ERROR_FIELDS)}

@@ -3,6 +3,8 @@ import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet";
 import { moveItem } from "@/domain/move-item";
 import { type Photo, PHOTO_ROLE_LABELS, PHOTO_ROLES } from "@/domain/photo";
 
+const ROLE_ICONS = { finished: "sparkles", before: "history", closeup: "zoom-in", other: "photo" } as const;
+
 export interface PhotoListProps {
   photos: readonly Photo[];
   /** Receives a reordered, relabeled or shortened list. */
@@ -26,6 +28,7 @@ export function PhotoMenu({ photo, photos, showsRoles, onChange, onSample, onClo
   const index = photos.indexOf(photo);
   const roleActions = PHOTO_ROLES.map((role) => ({
     label: PHOTO_ROLE_LABELS[role],
+    icon: ROLE_ICONS[role],
     isSelected: role === photo.role,
     onPress: () => onChange(photos.map((other) => (other === photo ? { ...photo, role } : other))),
   }));
