@@ -1,4 +1,4 @@
-import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
+import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { LIMITS } from "@/domain/limits";
 import {
   getNail,
@@ -58,8 +58,12 @@ export function limitNoteEdit(previousNote: string, editedNote: string): string 
   const editedGraphemes = [...splitGraphemes(editedNote)];
   const prefixLength = countCommonPrefix(previousGraphemes, editedGraphemes);
   const suffixLength = countCommonPrefix(previousGraphemes.slice(prefixLength).reverse(), editedGraphemes.reverse());
+  // When most of the note was replaced, an equal ending is a coincidence and belongs to the inserted text.
+  if (prefixLength + suffixLength < previousGraphemes.length / 2) {
+    return truncateGraphemes(editedNote, LIMITS.nailNoteLength);
+  }
   const suffix = previousGraphemes.slice(previousGraphemes.length - suffixLength).join("");
-  return truncateGraphemes(editedNote, LIMITS.nailNoteLength - countGraphemes(suffix)) + suffix;
+  return truncateGraphemes(editedNote, LIMITS.nailNoteLength - suffixLength) + suffix;
 }
 
 function countCommonPrefix(first: readonly string[], second: readonly string[]): number {

@@ -18,3 +18,9 @@ export function isBareRecord(record: RecordFields): boolean {
   const hasVisitDetails = record.salonName !== null || record.technician !== "" || record.price !== null;
   return !hasDesignDetails(record) && !hasVisitDetails && record.notes === "" && record.tagNames.length === 0;
 }
+
+/** Returns the hex values of the colors on the nails, which omits base and top coats, or all when no nail has one. */
+export function getVisibleHexes({ colors, nails }: RecordFields): string[] {
+  const assignedColors = colors.filter(({ id }) => nails.some((nail) => nail.colorId === id));
+  return (assignedColors.length > 0 ? assignedColors : colors).map(({ hex }) => hex);
+}

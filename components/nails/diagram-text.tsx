@@ -18,8 +18,7 @@ interface DiagramTextProps {
 export function DiagramText({ x, y, fontSize, color, children }: DiagramTextProps): ReactNode {
   return (
     <SvgText
-      x={x}
-      y={y + fontSize * BASELINE_OFFSET}
+      transform={`translate(${x} ${y + fontSize * BASELINE_OFFSET})`}
       fontFamily={FONT_FAMILY}
       fontSize={fontSize}
       textAnchor="middle"

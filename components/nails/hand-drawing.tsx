@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import Svg, { Circle, G, Path } from "react-native-svg";
+import { ColorLetter, LETTER_DISTANCE } from "@/components/nails/color-letter";
 import { DiagramText } from "@/components/nails/diagram-text";
 import { HandOutline } from "@/components/nails/hand-outline";
+import { MatteNail } from "@/components/nails/matte-nail";
 import { NailPaths } from "@/components/ui/nail-swatch";
 import { useThemeColor } from "@/components/ui/theme";
-import { isLightColor } from "@/domain/color-contrast";
 import { FINGERS, getNail, type Hand, isSamePosition, type NailPosition } from "@/domain/nail";
 import {
   DEFAULT_NAIL_LENGTH,
@@ -21,11 +22,10 @@ import type { RecordFields } from "@/domain/record";
 const TOP_MARGIN = 6;
 export const HAND_ASPECT_RATIO = HAND_SIZE.width / (HAND_SIZE.height + TOP_MARGIN);
 
-/** Distances from the cuticle, in path units. */
-const LETTER_DISTANCE = 13;
+/** Distance of a marker's center from the cuticle, in path units. */
 const MARKER_DISTANCE = -17;
 
-export type NailDesign = Pick<RecordFields, "shape" | "length" | "colors" | "nails">;
+type NailDesign = Pick<RecordFields, "shape" | "length" | "colors" | "nails">;
 
 export interface HandDrawingProps {
   hand: Hand;
@@ -37,6 +37,8 @@ export interface HandDrawingProps {
 
 /** One hand with its nails and note markers. It fills its parent, which must have `HAND_ASPECT_RATIO`. */
 export function HandDrawing({ hand, design, selectedPosition, hasColorLetters }: HandDrawingProps): ReactNode {
+  const { shape, length } = design;
+  const nailPath = getNailPath(shape ?? DEFAULT_NAIL_SHAPE, length ?? DEFAULT_NAIL_LENGTH);
   const noteGroups = groupNailNotes(design.nails);
   return (
     <Svg
@@ -55,16 +57,15 @@ export function HandDrawing({ hand, design, selectedPosition, hasColorLetters }:
         return (
           <G key={finger}>
             <G transform={getNailTransform(nail)}>
-              <Nail design={design} hex={hex} isSelected={isSelected} />
+              {isSelected && <SelectionRing path={nailPath} />}
+              {hasColorLetters || hex === undefined ? (
+                <MatteNail path={nailPath} hex={hex} />
+              ) : (
+                <NailPaths fill={hex} shape={shape} length={length} />
+              )}
             </G>
             {hasColorLetters && hex !== undefined && (
-              <DiagramText
-                {...getPointOnFinger(nail, LETTER_DISTANCE)}
-                fontSize={14}
-                color={isLightColor(hex) ? "scrim" : "on-scrim"}
-              >
-                {getColorLetter(colorIndex)}
-              </DiagramText>
+              <ColorLetter {...getPointOnFinger(nail, LETTER_DISTANCE)} letter={getColorLetter(colorIndex)} hex={hex} />
             )}
             {noteGroup && <NoteMarker position={nail} number={noteGroup.number} />}
           </G>
@@ -74,27 +75,12 @@ export function HandDrawing({ hand, design, selectedPosition, hasColorLetters }:
   );
 }
 
-/** A nail without `hex` is a dashed outline, since any fill would look like polish. */
-function Nail({ design, hex, isSelected }: { design: NailDesign; hex?: string; isSelected: boolean }): ReactNode {
-  const ringColor = useThemeColor("primary");
-  const skinColor = useThemeColor("fill");
-  const dashColor = useThemeColor("muted");
-  const { shape, length } = design;
-  const path = getNailPath(shape ?? DEFAULT_NAIL_SHAPE, length ?? DEFAULT_NAIL_LENGTH);
+function SelectionRing({ path }: { path: string }): ReactNode {
   return (
-    <>
-      {isSelected && (
-        <G fill="none" strokeLinejoin="round">
-          <Path d={path} stroke={ringColor} strokeWidth={9} />
-          <Path d={path} stroke={skinColor} strokeWidth={4.5} />
-        </G>
-      )}
-      {hex === undefined ? (
-        <Path d={path} fill={skinColor} stroke={dashColor} strokeWidth={0.9} strokeDasharray="2.5 2.5" />
-      ) : (
-        <NailPaths fill={hex} shape={shape} length={length} />
-      )}
-    </>
+    <G fill="none" strokeLinejoin="round">
+      <Path d={path} stroke={useThemeColor("primary")} strokeWidth={9} />
+      <Path d={path} stroke={useThemeColor("fill")} strokeWidth={4.5} />
+    </G>
   );
 }
 

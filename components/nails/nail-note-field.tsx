@@ -41,7 +41,7 @@ export function NailNoteField({ note, onChange }: { note: string; onChange: (not
           multiline
           submitBehavior="blurAndSubmit"
           returnKeyType="done"
-          className="min-h-13 pt-1"
+          className="min-h-18 pt-1"
         />
       </View>
       <FieldError message={note === truncatedNote ? LIMIT_MESSAGE : undefined} />

@@ -1,9 +1,13 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { ListGroup } from "@/components/ui/list-group";
 import { StarRating } from "@/components/ui/star-rating";
 import { Text } from "@/components/ui/text";
+import { useIsLargeText } from "@/components/ui/theme";
 import { type Rating, RATING_FIELDS, RATING_LABELS, type RatingField } from "@/domain/record";
+
+/** In a narrower window, the longest label and five 44-point stars do not fit on one line. */
+const MIN_SINGLE_LINE_WIDTH = 340;
 
 interface RatingRowsProps {
   ratings: Record<RatingField, Rating | null>;
@@ -11,11 +15,20 @@ interface RatingRowsProps {
 }
 
 export function RatingRows({ ratings, onChange }: RatingRowsProps): ReactNode {
+  const { width } = useWindowDimensions();
+  const isStacked = useIsLargeText() || width < MIN_SINGLE_LINE_WIDTH;
   return (
     <ListGroup>
       {RATING_FIELDS.map((field) => (
-        <View key={field} className="flex-row flex-wrap items-center justify-between py-0.5 pr-1 pl-4">
-          <Text aria-hidden>{RATING_LABELS[field]}</Text>
+        <View
+          key={field}
+          className={
+            isStacked ? "items-start px-2 pt-2" : "flex-row flex-wrap items-center justify-between px-2 py-0.5"
+          }
+        >
+          <Text aria-hidden className="pl-2">
+            {RATING_LABELS[field]}
+          </Text>
           <StarRating
             label={RATING_LABELS[field]}
             value={ratings[field]}

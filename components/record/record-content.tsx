@@ -15,7 +15,7 @@ import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Screen } from "@/components/ui/screen";
 import type { RecordDetail } from "@/db/record-detail";
-import { isBareRecord, sortCoverFirst } from "@/domain/record-display";
+import { getVisibleHexes, isBareRecord, sortCoverFirst } from "@/domain/record-display";
 import { useOptimisticRecord } from "@/hooks/use-optimistic-record";
 import { useScrollThreshold } from "@/hooks/use-scroll-threshold";
 
@@ -43,7 +43,7 @@ export function RecordContent({ detail }: { detail: RecordDetail }): ReactNode {
         ) : (
           <View style={{ height: coverHeight }}>
             <RecordCover
-              record={{ coverFileName: null, hexes: record.colors.map(({ hex }) => hex), shape: record.shape }}
+              record={{ coverFileName: null, hexes: getVisibleHexes(record), shape: record.shape }}
               className="flex-1"
             />
           </View>

@@ -9,6 +9,7 @@ import { playHaptic } from "@/components/ui/haptics";
 import { IconButton } from "@/components/ui/icon-button";
 import { closeScreen } from "@/components/ui/navigation";
 import { Text } from "@/components/ui/text";
+import { useIsLargeText } from "@/components/ui/theme";
 import { formatDisplayDate } from "@/domain/calendar-date";
 import type { ManicureRecord } from "@/domain/record";
 
@@ -28,15 +29,16 @@ interface RecordTopBarProps {
 export function RecordTopBar({ record, isOpaque, onToggleFavorite, onEdit }: RecordTopBarProps): ReactNode {
   const topInset = useSafeAreaInsets().top;
   const isFocused = useIsFocused();
+  const isLargeText = useIsLargeText();
   const isOverPhoto = !isOpaque && record.photos.length > 0;
-  const variant = isOpaque ? "secondary" : "overlay";
+  const variant = isOverPhoto ? "overlay" : "secondary";
   const backgroundStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isOpaque ? 1 : 0, { duration: FADE_DURATION_MS }),
   }));
 
   return (
     <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: topInset }}>
-      {isOverPhoto && <Fade edge="top" color="scrim" opacity={0.65} className="inset-y-0" />}
+      {isOverPhoto && <Fade edge="top" color="scrim" opacity={0.75} className="inset-y-0" />}
       {isOverPhoto && isFocused && <StatusBar style="light" />}
       <Animated.View pointerEvents={isOpaque ? "auto" : "none"} style={[StyleSheet.absoluteFill, backgroundStyle]}>
         <View className="flex-1 border-b border-border/70 bg-background" />
@@ -44,15 +46,16 @@ export function RecordTopBar({ record, isOpaque, onToggleFavorite, onEdit }: Rec
       <View pointerEvents="box-none" className="flex-row items-center gap-2 px-4" style={{ height: TOP_BAR_HEIGHT }}>
         <IconButton icon="chevron-left" variant={variant} aria-label="Back" onPress={closeScreen} />
         <View aria-hidden className="pointer-events-none flex-1 pl-1">
-          {isOpaque && (
-            <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1}>
+          {isOpaque && !isLargeText && (
+            <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
               {formatDisplayDate(record.date, "medium")}
             </Text>
           )}
         </View>
         <IconButton
           icon={record.favorite ? "heart-filled" : "heart"}
-          variant={variant}
+          variant={isOverPhoto && record.favorite ? "primary" : variant}
+          className={isOverPhoto ? "rounded-full" : undefined}
           role="checkbox"
           aria-label="Favorite"
           aria-checked={record.favorite}

@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { LetteredSwatch } from "@/components/nails/color-letter";
 import { NailSwatch } from "@/components/ui/nail-swatch";
 import { Text } from "@/components/ui/text";
 import { getPolishName, type PolishColor } from "@/domain/color";
-import { isLightColor } from "@/domain/color-contrast";
 import { formatColorPositions } from "@/domain/nail-labels";
 import type { RecordFields } from "@/domain/record";
+
+const SWATCH_HEIGHT = 56;
 
 interface ColorCodeProps {
   color: PolishColor;
@@ -26,20 +28,11 @@ export function ColorCode({ color, letter, record }: ColorCodeProps): ReactNode 
       aria-label={[name, brand, positions].filter(Boolean).join(", ")}
       className="flex-row items-center gap-3.5"
     >
-      <View>
-        <NailSwatch fill={color.hex} shape={record.shape} height={58} />
-        {letter !== undefined && (
-          <Text
-            variant="heading"
-            weight="semibold"
-            color={isLightColor(color.hex) ? "background" : "foreground"}
-            maxFontSizeMultiplier={1}
-            className="absolute inset-x-0 bottom-2 text-center"
-          >
-            {letter}
-          </Text>
-        )}
-      </View>
+      {letter === undefined ? (
+        <NailSwatch fill={color.hex} shape={record.shape} height={SWATCH_HEIGHT} />
+      ) : (
+        <LetteredSwatch letter={letter} hex={color.hex} shape={record.shape} height={SWATCH_HEIGHT} />
+      )}
       <View className="flex-1">
         <Text variant="title" weight="semibold" maxFontSizeMultiplier={1.6}>
           {name}

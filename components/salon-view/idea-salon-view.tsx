@@ -6,7 +6,7 @@ import type { Idea } from "@/domain/idea";
 
 export function IdeaSalonView({ idea: { photos, title, notes } }: { idea: Idea }): ReactNode {
   return (
-    <SalonLayout photos={photos} photoHeightFraction={notes === "" ? 0.76 : 0.6}>
+    <SalonLayout photos={photos}>
       <View className="gap-2">
         {title !== "" && (
           <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>

@@ -19,7 +19,7 @@ export function RecordSalonView({ record }: { record: ManicureRecord }): ReactNo
 
   if (!hasDesignDetails(record)) {
     return (
-      <SalonLayout photos={photos} photoHeightFraction={0.76}>
+      <SalonLayout photos={photos}>
         <Text role="heading" variant="title" className="text-center">
           {formatDisplayDate(record.date, "long")}
         </Text>
@@ -27,7 +27,7 @@ export function RecordSalonView({ record }: { record: ManicureRecord }): ReactNo
     );
   }
   return (
-    <SalonLayout photos={photos} photoHeightFraction={nails.length > 0 ? 0.36 : 0.56}>
+    <SalonLayout photos={photos} hasCompactPhotos={nails.length > 0 || colors.length > 2}>
       {colors.length > 0 && (
         <View className="gap-2.5">
           {colors.map((color, index) => (
@@ -41,9 +41,14 @@ export function RecordSalonView({ record }: { record: ManicureRecord }): ReactNo
         </View>
       )}
       {(styleLabels.length > 0 || technique !== "") && (
-        <Text variant="heading" weight="medium">
-          {[styleLabels.join(" · "), technique].filter(Boolean).join("\n")}
-        </Text>
+        <View className="gap-1">
+          {styleLabels.length > 0 && (
+            <Text variant="heading" weight="semibold">
+              {styleLabels.join(" · ")}
+            </Text>
+          )}
+          {technique !== "" && <Text>{technique}</Text>}
+        </View>
       )}
       {nails.length > 0 && (
         <View className="gap-3">
