@@ -3,7 +3,7 @@ import which from "which";
 
 const PORT = 8090;
 
-/** The address of a preview that is already running. When unset, the tests start one in production mode. */
+/** The address of a preview that is already running. When unset, the tests start their own. */
 const previewUrl = process.env.PREVIEW_URL;
 
 function findChromium(): string {
@@ -23,7 +23,7 @@ export default defineConfig({
   testDir: "test/browser",
   globalSetup: "./test/browser/support/compile-bundle.ts",
   // A run empties its output directory, so concurrent runs against one preview need one each.
-  outputDir: `test-results/${previewUrl ? `run-${process.env.PREVIEW_RUN_ID}` : "production"}`,
+  outputDir: `test-results/${previewUrl ? `run-${process.env.PREVIEW_RUN_ID}` : "default"}`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: previewUrl ? 1 : "50%",
@@ -51,7 +51,8 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `expo start dev --no-dev --port ${PORT}`,
+        // Development mode: --no-dev serves no CSS, and expo serve answers 404 on every route but the root.
+        command: `expo start dev --port ${PORT}`,
         port: PORT,
         // CI turns off file watching.
         env: { CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
