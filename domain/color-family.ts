@@ -1,18 +1,27 @@
 import { convertHexToOklch } from "@/domain/color-space";
 
-/** Each OKLCH hue range by its upper bound in degrees, with its names for dark and for light colors. */
-const HUE_RANGES = [
-  { maxHue: 12, darkName: "Berry", lightName: "Pink", minLightness: 0.56 },
-  { maxHue: 35, darkName: "Red", lightName: "Pink", minLightness: 0.7 },
-  { maxHue: 80, darkName: "Brown", lightName: "Orange", minLightness: 0.62 },
-  { maxHue: 112, darkName: "Olive", lightName: "Yellow", minLightness: 0.68 },
-  { maxHue: 175, darkName: "Green", lightName: "Green", minLightness: 0 },
-  { maxHue: 215, darkName: "Teal", lightName: "Teal", minLightness: 0 },
-  { maxHue: 285, darkName: "Blue", lightName: "Blue", minLightness: 0 },
-  { maxHue: 335, darkName: "Purple", lightName: "Lilac", minLightness: 0.72 },
-] as const;
+interface HueRange {
+  /** The exclusive upper bound, in OKLCH degrees. */
+  maxHue: number;
+  name: string;
+  /** Replaces `name` below `maxLightness`. */
+  dark?: { name: string; maxLightness: number };
+}
 
-const NUDE_RANGE = { minHue: 35, maxHue: 95, minLightness: 0.65, maxChroma: 0.075 };
+const HUE_RANGES: readonly HueRange[] = [
+  { maxHue: 12, name: "Pink", dark: { name: "Red", maxLightness: 0.5 } },
+  { maxHue: 35, name: "Pink", dark: { name: "Red", maxLightness: 0.68 } },
+  { maxHue: 80, name: "Orange", dark: { name: "Brown", maxLightness: 0.66 } },
+  { maxHue: 100, name: "Yellow", dark: { name: "Brown", maxLightness: 0.62 } },
+  { maxHue: 115, name: "Yellow", dark: { name: "Green", maxLightness: 0.75 } },
+  { maxHue: 175, name: "Green" },
+  { maxHue: 215, name: "Teal" },
+  { maxHue: 285, name: "Blue" },
+  { maxHue: 335, name: "Purple" },
+];
+const LAST_HUE_RANGE: HueRange = { maxHue: 360, name: "Pink", dark: { name: "Purple", maxLightness: 0.5 } };
+
+const NUDE_RANGE = { minHue: 35, maxHue: 95, minLightness: 0.65, maxChroma: 0.07 };
 const MAX_BLACK_LIGHTNESS = 0.3;
 const MIN_WHITE_LIGHTNESS = 0.9;
 
@@ -26,9 +35,8 @@ export function getColorFamily(hex: string): string {
   if (hue >= minHue && hue < maxHue && lightness >= minLightness && chroma < maxChroma) {
     return "Nude";
   }
-  // A hue past the last range wraps around to the first.
-  const range = HUE_RANGES.find((candidate) => hue < candidate.maxHue) ?? HUE_RANGES[0];
-  return lightness >= range.minLightness ? range.lightName : range.darkName;
+  const { name, dark } = HUE_RANGES.find((range) => hue < range.maxHue) ?? LAST_HUE_RANGE;
+  return dark !== undefined && lightness < dark.maxLightness ? dark.name : name;
 }
 
 function getGrayName(lightness: number): string {

@@ -1,4 +1,6 @@
 import { convertLabToLch, convertRgbToOklab, type Oklab, parseHex } from "culori/fn";
+import chunk from "lodash-es/chunk";
+import maxBy from "lodash-es/maxBy";
 import sortBy from "lodash-es/sortBy";
 
 /** Below this OKLab chroma, a color reads as white, gray or black, and its hue is noise. */
@@ -32,4 +34,11 @@ export function sortByHue<Item>(items: readonly Item[], getHex: (item: Item) => 
     const { lightness, hue } = convertHexToOklch(getHex(item));
     return hue === null ? FULL_TURN + lightness : (hue - FIRST_HUE + FULL_TURN) % FULL_TURN;
   });
+}
+
+/** Reduces `hexes` to at most `maxCount` of them, in order: the most saturated of each run of neighbors. */
+export function selectKeyColors(hexes: readonly string[], maxCount: number): string[] {
+  return chunk(hexes, Math.ceil(hexes.length / maxCount)).flatMap(
+    (neighbors) => maxBy(neighbors, (hex) => convertHexToOklch(hex).chroma) ?? [],
+  );
 }

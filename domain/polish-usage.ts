@@ -2,7 +2,7 @@ import orderBy from "lodash-es/orderBy";
 import type { Polish } from "@/domain/color";
 import { getColorFamily } from "@/domain/color-family";
 import { sortByHue } from "@/domain/color-space";
-import { getSearchTerms, normalizeSearchText } from "@/domain/text";
+import { formatCount, getSearchTerms, normalizeSearchText } from "@/domain/text";
 import { sortByWear, type WearStatistics } from "@/domain/wear-statistics";
 
 /** A polish, as it was entered in its newest record, and its statistics over the records that use it. */
@@ -44,4 +44,8 @@ export function searchPolishes(polishes: readonly PolishUsage[], searchText: str
 /** Returns the text that accompanies `getPolishName`: the brand when the name is the code, else the color family. */
 export function getPolishSubtitle({ brand, code, hex }: Polish): string {
   return (code && brand) || getColorFamily(hex);
+}
+
+export function formatWornCount({ wornCount }: PolishUsage): string {
+  return wornCount === 1 ? "once" : formatCount(wornCount, "time");
 }

@@ -8,12 +8,12 @@ import { QueryContent } from "@/components/ui/query-content";
 import { Section } from "@/components/ui/section";
 import { useIsLargeText } from "@/components/ui/theme";
 import type { RecordSummary } from "@/db/journal";
-import { formatCount } from "@/domain/text";
+import { formatWornCount } from "@/domain/polish-usage";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { findByColor, type PolishMatch } from "@/services/find-by-color";
 
-const MAX_SAME_SHADE_DISTANCE = 0.02;
-const MAX_VERY_CLOSE_DISTANCE = 0.05;
+const MAX_SAME_SHADE_DISTANCE = 0.01;
+const MAX_VERY_CLOSE_DISTANCE = 0.04;
 
 /** The polishes and records whose colors are closest to `hex`. */
 export function ColorMatchList({ hex }: { hex: string }): ReactNode {
@@ -61,7 +61,7 @@ function RecordRows({ records }: { records: readonly RecordSummary[] }): ReactNo
 }
 
 function describeMatch({ polish, distance }: PolishMatch): string {
-  return `${describeDistance(distance)} · worn ${formatCount(polish.wornCount, "time")}`;
+  return `${describeDistance(distance)} · worn ${formatWornCount(polish)}`;
 }
 
 function describeDistance(distance: number): string {

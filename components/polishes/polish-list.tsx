@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { PolishRow } from "@/components/polishes/polish-row";
 import { Button } from "@/components/ui/button";
@@ -20,8 +20,8 @@ export function PolishList({ polishes }: { polishes: readonly PolishUsage[] }): 
   const [searchText, setSearchText] = useState("");
   const [order, setOrder] = useState<PolishOrder>("hue");
   const bottomPadding = useBottomPadding();
-  const sortedPolishes = sortPolishes(polishes, order);
-  const matches = searchPolishes(sortedPolishes, searchText);
+  const deferredSearchText = useDeferredValue(searchText);
+  const matches = sortPolishes(searchPolishes(polishes, deferredSearchText), order);
 
   return (
     <FlashList

@@ -1,6 +1,6 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { openPolish } from "@/components/polishes/open-polish";
 import { MeanRating } from "@/components/trends/mean-rating";
 import { NailSwatch } from "@/components/ui/nail-swatch";
 import { Pressable } from "@/components/ui/pressable";
@@ -25,7 +25,7 @@ export function PolishRow({ polish, detail }: PolishRowProps): ReactNode {
     <Pressable
       aria-label={[name, subtitle, detail, describeWear(polish)].join(", ")}
       feedback="highlight"
-      onPress={() => router.push({ pathname: "/polish", params: { key: polish.key } })}
+      onPress={() => openPolish(polish.key)}
       className="flex-row items-center gap-3.5 px-4 py-2.5"
     >
       <NailSwatch fill={polish.hex} height={48} />

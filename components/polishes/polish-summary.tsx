@@ -10,15 +10,14 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
 import { getPolishName } from "@/domain/color";
-import { getPolishSubtitle } from "@/domain/polish-usage";
-import { formatCount } from "@/domain/text";
+import { formatWornCount, getPolishSubtitle } from "@/domain/polish-usage";
 import type { PolishDetail } from "@/services/polishes";
 
 const COMPANIONS_TITLE = "Wear when paired with";
 
 export function PolishSummary({ detail: { polish, companions } }: { detail: PolishDetail }): ReactNode {
   const companionRows = companions.map((companion) => (
-    <PolishRow key={companion.key} polish={companion} detail={`Together ${formatCount(companion.wornCount, "time")}`} />
+    <PolishRow key={companion.key} polish={companion} detail={`Together ${formatWornCount(companion)}`} />
   ));
   return (
     <View className="gap-3 pb-2">

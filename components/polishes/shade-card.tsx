@@ -18,7 +18,7 @@ export function ShadeCard({ hex, title, subtitle, children }: ShadeCardProps): R
   const isLargeText = useIsLargeText();
   return (
     <Card className={mergeClassNames("gap-4 p-3", !isLargeText && "flex-row items-center")}>
-      <View className="items-center justify-center overflow-hidden rounded-xl border-continuous px-6 py-3.5">
+      <View className="items-center justify-center overflow-hidden rounded-xl border-continuous bg-background px-6 py-3.5">
         <View className="absolute inset-0 opacity-20" style={{ backgroundColor: hex }} />
         <NailSwatch fill={hex} height={76} />
       </View>

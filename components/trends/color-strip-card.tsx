@@ -1,8 +1,8 @@
-import { Group, Rect, rect, RoundedRect, rrect } from "@shopify/react-native-skia";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { CardHint } from "@/components/trends/card-hint";
 import { ChartCanvas } from "@/components/trends/chart-canvas";
+import { ColorColumn } from "@/components/trends/color-column";
 import { getMonthColumn, MonthAxis } from "@/components/trends/month-axis";
 import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
@@ -10,9 +10,6 @@ import { useThemeColor } from "@/components/ui/theme";
 import { getColorFamily } from "@/domain/color-family";
 import { formatCount } from "@/domain/text";
 import { formatMonth, type MonthColors } from "@/domain/trends";
-
-/** Keeps the outline, which is centered on the edge of a column, inside the canvas. */
-const OUTLINE_WIDTH = 1;
 
 export function ColorStripCard({ monthColors }: { monthColors: readonly MonthColors[] }): ReactNode {
   const hasColors = monthColors.some(({ hexes }) => hexes.length > 0);
@@ -41,31 +38,16 @@ function ColorStrip({ monthColors }: { monthColors: readonly MonthColors[] }): R
       <View className="h-26 flex-row">
         <ChartCanvas>
           {(size) =>
-            monthColors.map(({ month, hexes }, monthIndex) => {
-              const { x, width } = getMonthColumn(monthIndex, size.width);
-              const height = size.height - 2 * OUTLINE_WIDTH;
-              const capsule = rrect(rect(x, OUTLINE_WIDTH, width, height), width / 2, width / 2);
-              const bandHeight = size.height / hexes.length;
-              return hexes.length === 0 ? (
-                <RoundedRect key={month} rect={capsule} color={emptyColor} />
-              ) : (
-                <Group key={month}>
-                  <Group clip={capsule}>
-                    {/* Each band extends under the next one, so that anti-aliasing leaves no seam between them. */}
-                    {hexes.map((hex, index) => (
-                      <Rect key={hex} x={x} y={index * bandHeight} width={width} height={bandHeight + 1} color={hex} />
-                    ))}
-                  </Group>
-                  <RoundedRect
-                    rect={capsule}
-                    color={outlineColor}
-                    opacity={0.14}
-                    style="stroke"
-                    strokeWidth={OUTLINE_WIDTH}
-                  />
-                </Group>
-              );
-            })
+            monthColors.map(({ month, hexes }, index) => (
+              <ColorColumn
+                key={month}
+                {...getMonthColumn(index, size.width)}
+                height={size.height}
+                hexes={hexes}
+                emptyColor={emptyColor}
+                outlineColor={outlineColor}
+              />
+            ))
           }
         </ChartCanvas>
         {monthColors.map((colors) => (

@@ -32,7 +32,7 @@ export function SpendingChart({ months, formatAmount }: SpendingChartProps): Rea
   return (
     <View>
       {/* The spacers keep a label of any width over its bar and inside the chart. */}
-      <View aria-hidden className="flex-row">
+      <View className="flex-row">
         <View style={{ flexGrow: selectedIndex }} />
         <Text variant="footnote" weight="semibold" className="min-w-[8.33%] shrink text-center">
           {formatAmount(months[selectedIndex]?.amount ?? 0)}

@@ -1,14 +1,24 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Stars } from "@/components/ui/stars";
 import { Text } from "@/components/ui/text";
-import { useIsLargeText } from "@/components/ui/theme";
 import { formatMeanRating, formatRatedCount, type WearStatistics } from "@/domain/wear-statistics";
 
-/** A tile grows from the width of its text, so a long value takes space from its neighbors and never wraps. */
-const TILE_CLASSES = "min-w-[27%] grow rounded-2xl border-continuous bg-card px-3.5 py-2.5";
+const TILE_CLASSES = "rounded-2xl border-continuous bg-card py-2.5 pr-2 pl-3.5";
+/** Tiles are equally wide up to this value length. A longer value takes width from the other tiles. */
+const BASE_VALUE_LENGTH = 4;
+/** The window widths, in points at the default text size, that three tiles in a row need. */
+const MIN_WIDTHS = { regular: 360, compact: 310 };
+
+function useTileLayout(): "regular" | "compact" | "stacked" {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MIN_WIDTHS.compact) {
+    return "stacked";
+  }
+  return width / fontScale < MIN_WIDTHS.regular ? "compact" : "regular";
+}
 
 interface StatTileProps {
   value: string;
@@ -19,13 +29,19 @@ interface StatTileProps {
 
 function StatTile({ value, label, hasStar = false, onPress }: StatTileProps): ReactNode {
   const accessibleLabel = `${value} ${label}`;
+  const layout = useTileLayout();
+  const style = layout === "stacked" ? undefined : { flex: Math.max(BASE_VALUE_LENGTH, value.length) };
   const content = (
     <>
-      <View className="flex-row items-center gap-1.5">
-        <Text variant="title">{value}</Text>
-        {hasStar && <Stars filledCount={1} totalCount={1} size={20} />}
+      <View className="flex-row items-center">
+        <Text variant={layout === "compact" ? "heading" : "title"}>{value}</Text>
+        {hasStar && (
+          <View className="ml-1.5">
+            <Stars filledCount={1} totalCount={1} size={20} />
+          </View>
+        )}
         {onPress && (
-          <View className="-mr-1.5 ml-auto">
+          <View className="-mr-1 ml-auto">
             <Icon name="chevron-right" size={20} color="primary" />
           </View>
         )}
@@ -38,13 +54,13 @@ function StatTile({ value, label, hasStar = false, onPress }: StatTileProps): Re
 
   if (onPress === undefined) {
     return (
-      <View accessible role="group" aria-label={accessibleLabel} className={TILE_CLASSES}>
+      <View accessible role="group" aria-label={accessibleLabel} className={TILE_CLASSES} style={style}>
         {content}
       </View>
     );
   }
   return (
-    <Pressable aria-label={accessibleLabel} onPress={() => onPress()} className={TILE_CLASSES}>
+    <Pressable aria-label={accessibleLabel} onPress={() => onPress()} className={TILE_CLASSES} style={style}>
       {content}
     </Pressable>
   );
@@ -72,5 +88,5 @@ export function WearTile({ meanWearRating, ratedCount }: WearStatistics): ReactN
 }
 
 export function StatTileRow({ children }: { children: ReactNode }): ReactNode {
-  return <View className={useIsLargeText() ? "gap-2" : "flex-row flex-wrap gap-2"}>{children}</View>;
+  return <View className={useTileLayout() === "stacked" ? "gap-2" : "flex-row gap-2"}>{children}</View>;
 }
