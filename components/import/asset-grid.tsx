@@ -69,6 +69,7 @@ interface LoadedGridProps {
 
 function LoadedGrid({ list, importedIds, assets, header }: LoadedGridProps): ReactNode {
   const { hasFailed, retry, loadMonth, loadNextPage } = assets;
+  const items = list.sections.flatMap(buildGridItems);
 
   function renderItem({ item }: { item: GridItem }): ReactElement {
     if (item.type === "header") {
@@ -92,7 +93,8 @@ function LoadedGrid({ list, importedIds, assets, header }: LoadedGridProps): Rea
 
   return (
     <FlashList
-      data={list.sections.flatMap(buildGridItems)}
+      data={items}
+      stickyHeaderIndices={range(items.length).filter((index) => items[index]?.type === "header")}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
