@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { splitIccProfile } from "@/domain/jpeg";
+import { hasEndOfImage, splitIccProfile } from "@/domain/jpeg";
 import { buildIccProfile, buildIccSegments, buildSegment, insertSegments } from "@/test/support/icc-fixtures";
 
 const UNTAGGED_JPEG = Uint8Array.from([0xff, 0xd8, ...buildSegment(0xe0, [1, 2]), ...buildSegment(0xda, [3]), 4, 5]);
@@ -62,4 +62,12 @@ test("arbitrary bytes without a profile signature are copied unchanged", () => {
     }),
     { numRuns: 500 },
   );
+});
+
+test("an end marker is found before trailing data", () => {
+  expect(hasEndOfImage(Uint8Array.from([...UNTAGGED_JPEG, 0xff, 0xd9, 0, 0]))).toBe(true);
+});
+
+test("the end marker of an embedded thumbnail does not end the image", () => {
+  expect(hasEndOfImage(insertSegments(UNTAGGED_JPEG, [buildSegment(0xe1, [0xff, 0xd8, 0xff, 0xd9])]))).toBe(false);
 });

@@ -1,5 +1,7 @@
 const MARKER_PREFIX = 0xff;
+const FIRST_RESTART = 0xd0;
 const START_OF_IMAGE = 0xd8;
+const END_OF_IMAGE = 0xd9;
 const START_OF_SCAN = 0xda;
 const APP2 = 0xe2;
 /** The marker and the length field. */
@@ -36,6 +38,17 @@ export function splitIccProfile(jpeg: Uint8Array): SplitJpeg {
   return { untaggedJpeg: concatenateBytes(keptRanges), iccProfile: joinChunks(chunks) };
 }
 
+/** Returns false for a truncated file. An end marker inside the header belongs to an embedded thumbnail. */
+export function hasEndOfImage(jpeg: Uint8Array): boolean {
+  const headerEnd = listHeaderSegments(jpeg).at(-1)?.end ?? 0;
+  for (let offset = jpeg.length - 2; offset >= headerEnd; offset--) {
+    if (jpeg[offset] === MARKER_PREFIX && jpeg[offset + 1] === END_OF_IMAGE) {
+      return true;
+    }
+  }
+  return false;
+}
+
 /** Returns the complete segments that precede the compressed image data. */
 function listHeaderSegments(jpeg: Uint8Array): Segment[] {
   const segments: Segment[] = [];
@@ -62,7 +75,7 @@ function listHeaderSegments(jpeg: Uint8Array): Segment[] {
 }
 
 function hasLengthField(marker: number): boolean {
-  return marker > 0x01 && marker !== MARKER_PREFIX && (marker < 0xd0 || marker > 0xd9);
+  return marker > 0x01 && marker !== MARKER_PREFIX && (marker < FIRST_RESTART || marker > END_OF_IMAGE);
 }
 
 /** Each chunk starts with two bytes: its 1-based number and the chunk count. */

@@ -38,11 +38,13 @@ test("a photo with a malformed profile is read as sRGB", () => {
   expect(getChannelError(sampleColor(bitmap, CENTER), ORANGE.displayP3)).toBeLessThanOrEqual(1);
 });
 
-test.each([
-  ["an empty file", new Uint8Array()],
-  ["a text file", new TextEncoder().encode("not an image")],
-])("%s is rejected", (_, bytes) => {
-  expect(() => decodeBitmap(SKIA_API, bytes)).toThrow("Skia cannot decode");
+test("a truncated photo is rejected", () => {
+  const jpeg = encodeQuadrantJpeg({ width: 96, height: 64 }).slice(0, -40);
+  expect(() => decodeBitmap(SKIA_API, jpeg)).toThrow("no end-of-image marker");
+});
+
+test("a file without image data is rejected", () => {
+  expect(() => decodeBitmap(SKIA_API, Uint8Array.of(0xff, 0xd8, 0xff, 0xd9))).toThrow("Skia cannot decode");
 });
 
 const corpusDirectory = process.env.PHOTO_CORPUS_DIR;

@@ -1,7 +1,7 @@
 import type * as SkiaModule from "@shopify/react-native-skia";
 import type { Bitmap } from "@/domain/color-sample";
 import { parseIccProfile } from "@/domain/icc-profile";
-import { splitIccProfile } from "@/domain/jpeg";
+import { hasEndOfImage, splitIccProfile } from "@/domain/jpeg";
 
 /** A parameter rather than an import, so that a Node script can pass Skia's headless build. */
 export type SkiaApi = Pick<typeof SkiaModule, "Skia" | "AlphaType" | "ColorType">;
@@ -13,6 +13,10 @@ export type SkiaApi = Pick<typeof SkiaModule, "Skia" | "AlphaType" | "ColorType"
  * profile, both return the same values, so tests run the conversion that a phone runs.
  */
 export function decodeBitmap({ Skia, AlphaType, ColorType }: SkiaApi, jpeg: Uint8Array): Bitmap {
+  // Skia fills the missing rows of a truncated file with black, which would be sampled as a shade.
+  if (!hasEndOfImage(jpeg)) {
+    throw new Error(`jpeg (${jpeg.length} bytes) has no end-of-image marker`);
+  }
   const { untaggedJpeg, iccProfile } = splitIccProfile(jpeg);
   const data = Skia.Data.fromBytes(untaggedJpeg);
   const image = Skia.Image.MakeImageFromEncoded(data);

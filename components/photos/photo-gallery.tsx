@@ -62,6 +62,7 @@ export function PhotoGallery({
             icon="chevron-left"
             aria-label="Previous photo"
             variant="overlay"
+            className="bg-fill/80"
             disabled={index === 0}
             onPress={() => showPhoto(index - 1)}
           />
@@ -69,6 +70,7 @@ export function PhotoGallery({
             icon="chevron-right"
             aria-label="Next photo"
             variant="overlay"
+            className="bg-fill/80"
             disabled={index === photos.length - 1}
             onPress={() => showPhoto(index + 1)}
           />

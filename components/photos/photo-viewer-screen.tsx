@@ -25,7 +25,7 @@ export function PhotoViewerScreen(): ReactNode {
               icon="close"
               aria-label="Close photo"
               variant="overlay"
-              className="absolute top-2 left-4"
+              className="absolute top-2 left-4 bg-fill/80"
               onPress={closeScreen}
             />
           </View>

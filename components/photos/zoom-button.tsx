@@ -8,7 +8,7 @@ export function ZoomButton({ isZoomed, onPress }: { isZoomed: boolean; onPress: 
       icon={isZoomed ? "zoom-out" : "zoom-in"}
       aria-label={isZoomed ? "Zoom out" : "Zoom in"}
       variant="overlay"
-      className="absolute right-4 bottom-3"
+      className="absolute right-4 bottom-3 bg-fill/80"
       onPress={() => onPress()}
     />
   );

@@ -3,11 +3,9 @@ import { ActivityIndicator, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { NailSwatch } from "@/components/ui/nail-swatch";
 import { Text } from "@/components/ui/text";
-import { useThemeColor } from "@/components/ui/theme";
+import { useIsLargeText, useThemeColor } from "@/components/ui/theme";
 
 const SWATCH_HEIGHT = 52;
-/** The readout does not scroll and takes its height from the photo, so its text grows less than elsewhere. */
-const MAX_FONT_SCALE = 1.4;
 
 interface SampleReadoutProps {
   hex: string | null;
@@ -20,7 +18,9 @@ interface SampleReadoutProps {
 export function SampleReadout({ hex, currentHex, isDecoding }: SampleReadoutProps): ReactNode {
   const emptyFill = useThemeColor("fill");
   const indicatorColor = useThemeColor("foreground");
-  const prompt = isDecoding ? "One moment…" : "Tap a nail";
+  // The readout takes its height from the photo, so at large text sizes it is one line.
+  const isLargeText = useIsLargeText();
+  const prompt = isDecoding ? "Loading…" : "Tap a nail";
   const hint = hex === null ? "Pinch or double-tap to zoom" : "Drag the loupe to fine-tune";
 
   return (
@@ -41,20 +41,14 @@ export function SampleReadout({ hex, currentHex, isDecoding }: SampleReadoutProp
         {isDecoding && <ActivityIndicator aria-label="Loading photo" color={indicatorColor} className="absolute" />}
       </View>
       <View className="flex-1">
-        <Text
-          variant="title"
-          weight="semibold"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.1}
-          aria-live="polite"
-          className="tabular-nums"
-        >
+        <Text variant={isLargeText ? "subhead" : "title"} weight="semibold" aria-live="polite" className="tabular-nums">
           {hex ?? prompt}
         </Text>
-        <Text variant="footnote" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {hint}
-        </Text>
+        {!isLargeText && (
+          <Text variant="footnote" color="muted">
+            {hint}
+          </Text>
+        )}
       </View>
     </View>
   );

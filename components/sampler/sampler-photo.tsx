@@ -55,7 +55,7 @@ export function SamplerPhoto({ photo, viewport, hex, onImagePointChange }: Sampl
           accessible
           role="img"
           aria-label="Photo to pick a shade from"
-          aria-valuetext={hex ?? undefined}
+          accessibilityValue={{ text: hex ?? undefined }}
           accessibilityHint="Picks the shade in the middle. Use the actions to move the spot."
           accessibilityActions={SCREEN_READER_ACTIONS.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={handleAccessibilityAction}

@@ -39,5 +39,5 @@ export async function doubleTapPhoto(point: Point): Promise<void> {
 
 /** Returns the `#RRGGBB` value that the sampler shows. */
 export function getSampledHex(): string {
-  return screen.getByText(/^#[0-9A-F]{6}$/).children.join("");
+  return screen.getByText(/^#[0-9A-F]{6}$/).props.children;
 }
