@@ -77,6 +77,8 @@ const config: ExpoConfig = {
         dark: { image: "./assets/images/splash-icon-dark.png", backgroundColor: DARK_BACKGROUND_COLOR },
       },
     ],
+    // With enforced contrast, Android keeps a light scrim behind its buttons on the always-dark screens.
+    ["expo-navigation-bar", { enforceContrast: false }],
     "expo-localization",
     "expo-status-bar",
   ],

@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
@@ -25,6 +26,7 @@ export function RootStack(): ReactNode {
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background, primary } }}>
       <StatusBar style="auto" />
+      <NavigationBar style="auto" />
       <Stack screenOptions={({ route }) => ({ headerShown: false, presentation: getPresentation(route.name) })} />
     </ThemeProvider>
   );
