@@ -1,12 +1,11 @@
-import { ExpoRoot } from "expo-router";
 import type { ComponentType } from "react";
+import { AppRoot } from "@/components/app/app-root";
 import { createPreviewAdapters } from "@/dev/create-preview-adapters";
 import { loadDataset } from "@/dev/load-dataset";
 import type { Dataset } from "@/dev/preview-parameters";
 import { previewRoutes } from "@/dev/preview-routes";
 import { AlertHost } from "@/dev/stand-ins/alert-dialogs";
 import { waitForDatabaseAccess } from "@/dev/wait-for-database-access";
-import { AdaptersContext } from "@/hooks/use-adapters";
 
 /** Opens the stand-ins, loads `pendingDataset` and returns the root component. */
 export async function createPreviewRoot(pendingDataset: Dataset | null): Promise<ComponentType> {
@@ -17,9 +16,9 @@ export async function createPreviewRoot(pendingDataset: Dataset | null): Promise
   }
   window.previewAdapters = adapters;
   return () => (
-    <AdaptersContext value={adapters}>
-      <ExpoRoot context={previewRoutes} />
+    <>
+      <AppRoot adapters={adapters} routes={previewRoutes} />
       <AlertHost />
-    </AdaptersContext>
+    </>
   );
 }

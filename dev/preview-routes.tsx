@@ -1,9 +1,7 @@
-import type { ExpoRoot } from "expo-router";
 import memoize from "lodash-es/memoize";
-import type { ComponentProps, ComponentType, ReactNode } from "react";
+import type { ComponentType, ReactNode } from "react";
 import { type EdgeInsets, SafeAreaInsetsContext } from "react-native-safe-area-context";
-
-type RouteContext = ComponentProps<typeof ExpoRoot>["context"];
+import { appRoutes, type RouteContext } from "@/components/app/app-root";
 
 interface RouteModule {
   default: ComponentType;
@@ -15,8 +13,6 @@ const INSETS_BY_LAYOUT: Record<string, EdgeInsets> = {
   // Inside a tab, the bottom inset includes the tab bar.
   "./(tabs)/_layout.tsx": { top: 54, right: 0, bottom: 96, left: 0 },
 };
-
-const appRoutes = require.context("../app");
 
 function loadRoute(path: string): RouteModule {
   const routeModule = appRoutes<RouteModule>(path);

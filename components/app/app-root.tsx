@@ -1,15 +1,17 @@
 import { ExpoRoot } from "expo-router";
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import type { Adapters } from "@/adapters/adapters";
 import { AdaptersContext } from "@/hooks/use-adapters";
 
-const routeContext = require.context("../../app");
+export type RouteContext = ComponentProps<typeof ExpoRoot>["context"];
+
+export const appRoutes = require.context("../../app");
 
 /** The component that both entry points mount. */
-export function AppRoot({ adapters }: { adapters: Adapters }): ReactNode {
+export function AppRoot({ adapters, routes = appRoutes }: { adapters: Adapters; routes?: RouteContext }): ReactNode {
   return (
     <AdaptersContext value={adapters}>
-      <ExpoRoot context={routeContext} />
+      <ExpoRoot context={routes} />
     </AdaptersContext>
   );
 }

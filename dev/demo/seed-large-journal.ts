@@ -29,10 +29,5 @@ export async function seedLargeJournal({ clock, database, photoStorage }: Adapte
       );
     }),
   );
-  // A browser pays about 2 ms per page write, whatever the page size. VACUUM applies the size, outside a transaction.
-  await database.read(async (connection) => {
-    await connection.execute("PRAGMA page_size = 65536");
-    await connection.execute("VACUUM");
-  });
   await database.write((transaction) => insertRecords(transaction, records));
 }

@@ -28,6 +28,10 @@ textarea:focus,
   outline: none;
 }
 
+textarea {
+  resize: none;
+}
+
 html {
   display: flex;
   overflow: hidden;
