@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { BackupStorage } from "@/adapters/backup-storage";
 import type { Database } from "@/adapters/database";
 import type { DatePickerProps } from "@/adapters/date-picker";
 import type { DeviceLocale } from "@/adapters/device-locale";
@@ -19,6 +20,7 @@ export interface Adapters {
   reminderScheduler: ReminderScheduler;
   reminderRegistry: ReminderRegistry;
   notificationResponses: NotificationResponses;
+  backupStorage: BackupStorage;
   dialogs: Dialogs;
   DatePicker: ComponentType<DatePickerProps>;
   clock: { getCurrentTime(): Date };

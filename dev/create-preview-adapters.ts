@@ -5,6 +5,7 @@ import { createDatabase } from "@/db/database";
 import { getPreviewParameters } from "@/dev/preview-parameters";
 import { alertDialogs } from "@/dev/stand-ins/alert-dialogs";
 import { CalendarDatePicker } from "@/dev/stand-ins/calendar-date-picker";
+import { downloadBackupStorage } from "@/dev/stand-ins/download-backup-storage";
 import { fileChooserPhotoPicker } from "@/dev/stand-ins/file-chooser-photo-picker";
 import { type IndexedDbPhotoStorage, openIndexedDbPhotoStorage } from "@/dev/stand-ins/indexed-db-photo-storage";
 import { openPreviewSettings } from "@/dev/stand-ins/open-preview-settings";
@@ -34,6 +35,7 @@ export async function createPreviewAdapters(): Promise<PreviewAdapters> {
     photoPicker: fileChooserPhotoPicker,
     photoLibrary: createPreviewPhotoLibrary(clock),
     ...createPreviewReminders(),
+    backupStorage: downloadBackupStorage,
     dialogs: alertDialogs,
     DatePicker: CalendarDatePicker,
     clock,

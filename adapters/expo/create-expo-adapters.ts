@@ -4,6 +4,7 @@ import { defaultDatabaseDirectory } from "expo-sqlite";
 import type { Adapters } from "@/adapters/adapters";
 import type { SqlConnection } from "@/adapters/database";
 import { excludeFromBackup } from "@/adapters/expo/backup-exclusion";
+import { expoBackupStorage } from "@/adapters/expo/backup-storage";
 import { NativeDatePicker } from "@/adapters/expo/date-picker";
 import { readDeviceLocale } from "@/adapters/expo/device-locale";
 import { nativeDialogs } from "@/adapters/expo/dialogs";
@@ -33,6 +34,7 @@ export function createExpoAdapters(): Adapters {
     reminderScheduler,
     reminderRegistry: reminderScheduler.registry,
     notificationResponses: createExpoNotificationResponses(),
+    backupStorage: expoBackupStorage,
     dialogs: nativeDialogs,
     DatePicker: NativeDatePicker,
     clock: { getCurrentTime: () => new Date() },

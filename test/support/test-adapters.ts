@@ -3,6 +3,7 @@ import type { Adapters } from "@/adapters/adapters";
 import { createDatabase } from "@/db/database";
 import { createMemoryPhotoLibrary } from "@/dev/stand-ins/memory-photo-library";
 import { createMemoryReminderScheduler } from "@/dev/stand-ins/memory-reminder-scheduler";
+import { createMemoryBackupStorage } from "@/test/support/memory-backup-storage";
 import { createMemoryPhotoStorage } from "@/test/support/memory-photo-storage";
 import { createScriptedDialogs } from "@/test/support/scripted-dialogs";
 import { createScriptedPhotoPicker } from "@/test/support/scripted-photo-picker";
@@ -24,6 +25,7 @@ async function createDefaultAdapters() {
     reminderScheduler,
     reminderRegistry: reminderScheduler.registry,
     notificationResponses: reminderScheduler.responses,
+    backupStorage: createMemoryBackupStorage(),
     dialogs: createScriptedDialogs(),
     DatePicker: TestDatePicker,
     locale: { languageTag: "en-US", regionCode: "US", currencyCode: "USD", decimalSeparator: "." },
