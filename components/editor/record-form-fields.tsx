@@ -28,7 +28,7 @@ interface RecordFormFieldsProps {
   getAnchorRef: (field: ErrorField) => Ref<ComponentRef<typeof View>>;
 }
 
-/** Each section receives only its own fields, so a keystroke renders one section. */
+/** Each section receives only its own fields, so typing in one does not render the whole form. */
 export function RecordFormFields({ draft, errors, photoIntake, getAnchorRef }: RecordFormFieldsProps): ReactNode {
   const { fields, origin } = draft;
   const { wearRating, finishRating, designRating } = fields;

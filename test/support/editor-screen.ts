@@ -1,0 +1,42 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import type { PickedImage } from "@/adapters/photo-picker";
+import type { ManicureRecord } from "@/domain/record";
+import { buildPickedImage } from "@/test/support/builders";
+import { readRecords } from "@/test/support/drafts";
+import { advanceTimers, type RenderedApp, renderApp } from "@/test/support/render-app";
+import { seedRecords } from "@/test/support/seed";
+import { createTestAdapters, type TestAdapters } from "@/test/support/test-adapters";
+
+/** Stores `records`, then opens the Record Editor with the route parameters in `query`. */
+export async function renderEditor(records: ManicureRecord[] = [], query = ""): Promise<RenderedApp> {
+  const adapters = await createTestAdapters();
+  await seedRecords(adapters, records);
+  const app = await renderApp({ adapters, initialUrl: `/editor${query}` });
+  await advanceTimers();
+  return app;
+}
+
+/** Presses the control, and renders the result of the work that it starts. */
+export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTimers();
+}
+
+export async function enterText(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTimers();
+}
+
+export async function addLibraryPhotos(
+  adapters: TestAdapters,
+  images: PickedImage[] = [buildPickedImage(adapters)],
+): Promise<void> {
+  adapters.photoPicker.queueLibraryResult(images);
+  await pressControl("Library");
+}
+
+/** Presses Save and returns the stored record with the newest date. */
+export async function saveAndReadRecord(adapters: TestAdapters): Promise<ManicureRecord | undefined> {
+  await pressControl("Save");
+  return (await readRecords(adapters))[0];
+}
