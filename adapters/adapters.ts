@@ -4,6 +4,7 @@ import type { Database } from "@/adapters/database";
 import type { DatePickerProps } from "@/adapters/date-picker";
 import type { DeviceLocale } from "@/adapters/device-locale";
 import type { Dialogs } from "@/adapters/dialogs";
+import type { MoreApps } from "@/adapters/more-apps";
 import type { NotificationResponses } from "@/adapters/notification-responses";
 import type { PhotoLibrary } from "@/adapters/photo-library";
 import type { PhotoPicker } from "@/adapters/photo-picker";
@@ -21,6 +22,7 @@ export interface Adapters {
   reminderRegistry: ReminderRegistry;
   notificationResponses: NotificationResponses;
   backupStorage: BackupStorage;
+  moreApps: MoreApps;
   dialogs: Dialogs;
   DatePicker: ComponentType<DatePickerProps>;
   clock: { getCurrentTime(): Date };

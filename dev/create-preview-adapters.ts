@@ -11,6 +11,7 @@ import { type IndexedDbPhotoStorage, openIndexedDbPhotoStorage } from "@/dev/sta
 import { openPreviewSettings } from "@/dev/stand-ins/open-preview-settings";
 import { createPreviewClock } from "@/dev/stand-ins/preview-clock";
 import { createPreviewLocale } from "@/dev/stand-ins/preview-locale";
+import { previewMoreApps } from "@/dev/stand-ins/preview-more-apps";
 import { createPreviewPhotoLibrary } from "@/dev/stand-ins/preview-photo-library";
 import { createPreviewReminders } from "@/dev/stand-ins/preview-reminders";
 
@@ -36,6 +37,7 @@ export async function createPreviewAdapters(): Promise<PreviewAdapters> {
     photoLibrary: createPreviewPhotoLibrary(clock),
     ...createPreviewReminders(),
     backupStorage: downloadBackupStorage,
+    moreApps: previewMoreApps,
     dialogs: alertDialogs,
     DatePicker: CalendarDatePicker,
     clock,

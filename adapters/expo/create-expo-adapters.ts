@@ -8,6 +8,7 @@ import { expoBackupStorage } from "@/adapters/expo/backup-storage";
 import { NativeDatePicker } from "@/adapters/expo/date-picker";
 import { readDeviceLocale } from "@/adapters/expo/device-locale";
 import { nativeDialogs } from "@/adapters/expo/dialogs";
+import { createExpoMoreApps } from "@/adapters/expo/more-apps";
 import { createExpoNotificationResponses } from "@/adapters/expo/notification-responses";
 import { expoPhotoLibrary } from "@/adapters/expo/photo-library";
 import { expoPhotoPicker } from "@/adapters/expo/photo-picker";
@@ -35,6 +36,7 @@ export function createExpoAdapters(): Adapters {
     reminderRegistry: reminderScheduler.registry,
     notificationResponses: createExpoNotificationResponses(),
     backupStorage: expoBackupStorage,
+    moreApps: createExpoMoreApps(process.env.EXPO_PUBLIC_MORE_APPS_URL),
     dialogs: nativeDialogs,
     DatePicker: NativeDatePicker,
     clock: { getCurrentTime: () => new Date() },

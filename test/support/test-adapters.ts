@@ -3,6 +3,7 @@ import type { Adapters } from "@/adapters/adapters";
 import { createDatabase } from "@/db/database";
 import { createMemoryPhotoLibrary } from "@/dev/stand-ins/memory-photo-library";
 import { createMemoryReminderScheduler } from "@/dev/stand-ins/memory-reminder-scheduler";
+import type { StoreListing } from "@/domain/store-listing";
 import { createMemoryBackupStorage } from "@/test/support/memory-backup-storage";
 import { createMemoryPhotoStorage } from "@/test/support/memory-photo-storage";
 import { createScriptedDialogs } from "@/test/support/scripted-dialogs";
@@ -26,6 +27,7 @@ async function createDefaultAdapters() {
     reminderRegistry: reminderScheduler.registry,
     notificationResponses: reminderScheduler.responses,
     backupStorage: createMemoryBackupStorage(),
+    moreApps: { list: jest.fn<Promise<StoreListing[]>, []>(async () => []) },
     dialogs: createScriptedDialogs(),
     DatePicker: TestDatePicker,
     locale: { languageTag: "en-US", regionCode: "US", currencyCode: "USD", decimalSeparator: "." },
