@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { HandDiagram } from "@/components/nails/hand-diagram";
 import { NoteLegend } from "@/components/nails/note-legend";
+import { openPolish } from "@/components/polishes/open-polish";
 import { Card } from "@/components/ui/card";
 import { Pill } from "@/components/ui/chip";
 import { ListGroup } from "@/components/ui/list-group";
@@ -60,7 +60,7 @@ function ColorRow({ color, record }: { color: PolishColor; record: ManicureRecor
       titleWeight="semibold"
       subtitle={[details, formatColorPositions(record.nails, color.id)].filter(Boolean).join("\n")}
       leading={<NailSwatch fill={color.hex} shape={record.shape} />}
-      onPress={() => router.push({ pathname: "/polish", params: { key: getPolishKey(color) } })}
+      onPress={() => openPolish(getPolishKey(color))}
     />
   );
 }
