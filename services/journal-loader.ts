@@ -4,6 +4,8 @@ import type { Transaction } from "@/adapters/database";
 import { listJournalPage, type RecordSummary } from "@/db/journal";
 import type { JournalFilter } from "@/domain/journal-filter";
 
+export const JOURNAL_PAGE_SIZE = 30;
+
 type JournalLoader = (transaction: Transaction, filter: JournalFilter, count: number) => Promise<RecordSummary[]>;
 
 /**
