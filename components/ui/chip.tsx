@@ -42,7 +42,7 @@ export function Chip({
       aria-label={accessibleLabel ?? pillProps.label}
       aria-checked={pillProps.isSelected}
       onPress={() => onPress()}
-      className="min-h-11 max-w-full min-w-11 justify-center"
+      className="min-h-11 max-w-full min-w-11 justify-center py-1"
     >
       <Pill {...pillProps} />
     </Pressable>
