@@ -1,9 +1,16 @@
 import type { Transaction } from "@/adapters/database";
-import { insertRows, JSON_LIST_SQL } from "@/db/rows";
+import { insertRows, JSON_LIST_SQL, selectJsonRows } from "@/db/rows";
+import type { NameUsage } from "@/domain/name-usage";
 import { getNameKey } from "@/domain/text";
 
 /** The tables whose rows are names that are unique by `getNameKey`. */
 export type NameTable = "salons" | "tags";
+
+const USAGE_COUNTS_SQL: Record<NameTable, string> = {
+  salons: "'recordCount', (SELECT count(*) FROM records WHERE salon_id = salons.id), 'ideaCount', 0",
+  tags: `'recordCount', (SELECT count(*) FROM record_tags WHERE tag_id = tags.id),
+         'ideaCount', (SELECT count(*) FROM idea_tags WHERE tag_id = tags.id)`,
+};
 
 /** Inserts the `names` that `table` lacks, and returns a function that maps each of `names` to its row id. */
 export async function resolveNames(
@@ -32,4 +39,27 @@ export async function resolveNames(
 export async function listNames(transaction: Transaction, table: NameTable): Promise<string[]> {
   const rows = await transaction.execute<{ name: string }>(`SELECT name FROM ${table} ORDER BY name_key`);
   return rows.map((row) => row.name);
+}
+
+/** Returns every row of `table` with its usage counts, in alphabetical order. */
+export function listNameUsages(transaction: Transaction, table: NameTable): Promise<NameUsage[]> {
+  return selectJsonRows(
+    transaction,
+    `SELECT json_object('id', id, 'name', name, 'key', name_key, ${USAGE_COUNTS_SQL[table]}) AS json
+     FROM ${table} ORDER BY name_key`,
+  );
+}
+
+export async function countNames(transaction: Transaction, table: NameTable): Promise<number> {
+  const [row] = await transaction.execute<{ count: number }>(`SELECT count(*) AS count FROM ${table}`);
+  return row?.count ?? 0;
+}
+
+/** Throws when `table` has no row with `id`. */
+export async function getName(transaction: Transaction, table: NameTable, id: string): Promise<string> {
+  const [row] = await transaction.execute<{ name: string }>(`SELECT name FROM ${table} WHERE id = ?`, [id]);
+  if (row === undefined) {
+    throw new Error(`table ${table} has no row with id "${id}"`);
+  }
+  return row.name;
 }
