@@ -16,7 +16,8 @@ export function ChartCanvas({ children }: { children: (size: ChartSize) => React
   return (
     <View
       aria-hidden
-      className="pointer-events-none absolute inset-0"
+      pointerEvents="none"
+      className="absolute inset-0"
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden tab can report an empty layout, for which Skia has no surface.
         if (layout.width > 0) {

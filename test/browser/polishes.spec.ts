@@ -24,3 +24,16 @@ test("the Journal's Color chip finds the polish closest to a shade", async ({ pa
   await expect(page.getByRole("button", { name: /· worn/ }).first()).toHaveAccessibleName(/^108 Opening Night/);
   await expect(page.getByRole("heading", { name: "Closest manicures" })).toBeVisible();
 });
+
+// FlashList recycles rows without reordering them in the tree, so only a layout shows their order.
+test("Most worn moves the most used polish to the top", async ({ page }) => {
+  await openPreview(page, "/polishes");
+  const mostWornRow = page.getByRole("button", { name: /^M01 Milk Bath/ });
+  const nextRow = page.getByRole("button", { name: /^012 First Position/ });
+
+  await page.getByRole("radio", { name: "Most worn" }).click();
+
+  await expect(mostWornRow).toBeInViewport();
+  const [mostWornBox, nextBox] = await Promise.all([mostWornRow.boundingBox(), nextRow.boundingBox()]);
+  expect(mostWornBox?.y).toBeLessThan(nextBox?.y ?? 0);
+});
