@@ -3,11 +3,14 @@ import { buildPhotosSql, insertPhotos } from "@/db/photos";
 import { insertRows, selectJsonRows } from "@/db/rows";
 import { buildTagNamesSql, insertTagLinks } from "@/db/tag-links";
 import type { Idea } from "@/domain/idea";
+import type { IdeaMove } from "@/domain/wishlist";
 
 const IDEA_JSON_SQL = `json_object(
   'id', id, 'title', title, 'notes', notes, 'pin', pin, 'status', status, 'sortIndex', sort_index,
   'recordId', record_id, 'createdAt', created_at,
   'tagNames', ${buildTagNamesSql("idea")}, 'photos', ${buildPhotosSql("idea")})`;
+
+const IDEA_ORDER_SQL = "sort_index, created_at, id";
 
 export async function getIdea(transaction: Transaction, ideaId: string): Promise<Idea | null> {
   const sql = `SELECT ${IDEA_JSON_SQL} AS json FROM ideas WHERE id = ?`;
@@ -17,7 +20,7 @@ export async function getIdea(transaction: Transaction, ideaId: string): Promise
 
 /** Returns the ideas with `status`, ordered by `sortIndex`. */
 export function listIdeas(transaction: Transaction, status: Idea["status"]): Promise<Idea[]> {
-  const sql = `SELECT ${IDEA_JSON_SQL} AS json FROM ideas WHERE status = ? ORDER BY sort_index, created_at, id`;
+  const sql = `SELECT ${IDEA_JSON_SQL} AS json FROM ideas WHERE status = ? ORDER BY ${IDEA_ORDER_SQL}`;
   return selectJsonRows(transaction, sql, [status]);
 }
 
@@ -51,4 +54,31 @@ export async function completeIdea(transaction: Transaction, ideaId: string, rec
 
 export async function reopenIdeaOfRecord(transaction: Transaction, recordId: string): Promise<void> {
   await transaction.execute("UPDATE ideas SET status = 'open', record_id = NULL WHERE record_id = ?", [recordId]);
+}
+
+export async function countDoneIdeas(transaction: Transaction): Promise<number> {
+  const [row] = await transaction.execute<{ count: number }>(
+    "SELECT count(*) AS count FROM ideas WHERE status = 'done'",
+  );
+  return row?.count ?? 0;
+}
+
+/** Applies `move`, and renumbers `sort_index` of the open ideas with the target pin. Ignores a done idea. */
+export async function updateIdeaPosition(transaction: Transaction, { ideaId, pin, index }: IdeaMove): Promise<void> {
+  const rows = await transaction.execute<{ id: string }>(
+    `SELECT id FROM ideas WHERE status = 'open' AND pin = ? AND id <> ? ORDER BY ${IDEA_ORDER_SQL}`,
+    [pin, ideaId],
+  );
+  const ideaIds = rows.map((row) => row.id);
+  ideaIds.splice(index, 0, ideaId);
+  await transaction.execute(
+    `UPDATE ideas SET pin = ?, sort_index = positions.key FROM json_each(?) AS positions
+     WHERE ideas.id = positions.value AND status = 'open'`,
+    [pin, JSON.stringify(ideaIds)],
+  );
+}
+
+/** Foreign keys delete the idea's photo rows and tag links, and clear `from_idea_id` of its record. */
+export async function deleteIdeaRow(transaction: Transaction, ideaId: string): Promise<void> {
+  await transaction.execute("DELETE FROM ideas WHERE id = ?", [ideaId]);
 }

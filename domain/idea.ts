@@ -1,7 +1,12 @@
+import { z } from "zod";
+import { createNameSchema, createPhotosSchema, notesSchema, tagNamesSchema } from "@/domain/field-schemas";
+import { LIMITS } from "@/domain/limits";
 import type { Photo } from "@/domain/photo";
 
 export const IDEA_PINS = ["next", "someday"] as const;
 export type IdeaPin = (typeof IDEA_PINS)[number];
+
+export const IDEA_PIN_LABELS: Record<IdeaPin, string> = { next: "Next", someday: "Someday" };
 
 /** The part of an idea that the user edits. */
 export interface IdeaFields {
@@ -20,4 +25,21 @@ export interface Idea extends IdeaFields {
   /** Set exactly when `status` is "done". */
   recordId: string | null;
   createdAt: string;
+}
+
+export const ideaFieldsSchema: z.ZodType<IdeaFields> = z
+  .object({
+    title: createNameSchema("A title"),
+    notes: notesSchema,
+    pin: z.enum(IDEA_PINS),
+    tagNames: tagNamesSchema,
+    photos: createPhotosSchema(LIMITS.photosPerIdea),
+  })
+  .refine(({ title, photos }) => title !== "" || photos.length > 0, {
+    path: ["title"],
+    error: "Add a title or a photo.",
+  });
+
+export function formatIdeaTitle({ title }: Pick<IdeaFields, "title">): string {
+  return title || "Untitled idea";
 }

@@ -1,7 +1,40 @@
+import { useFocusEffect } from "expo-router";
 import type { ReactNode } from "react";
 import { TabHeader } from "@/components/ui/headers";
+import { IconButton } from "@/components/ui/icon-button";
+import { QueryContent } from "@/components/ui/query-content";
+import { Screen } from "@/components/ui/screen";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { openIdeaEditor } from "@/components/wishlist/open-idea-editor";
+import { WishlistContent } from "@/components/wishlist/wishlist-content";
+import { useDatabaseQuery } from "@/hooks/use-database-query";
+import { getWishlist } from "@/services/wishlist";
+import { hideToast } from "@/store/toast";
+
+/** Undo applies to this screen's list, so its toast must not follow the user to another screen. */
+function hideToastOnBlur(): () => void {
+  return hideToast;
+}
 
 export function WishlistScreen(): ReactNode {
-  return <ScrollScreen header={<TabHeader title="Wishlist" />}>{null}</ScrollScreen>;
+  const query = useDatabaseQuery(getWishlist);
+  useFocusEffect(hideToastOnBlur);
+  const header = (
+    <TabHeader title="Wishlist">
+      <IconButton icon="add" variant="primary" aria-label="New idea" onPress={() => openIdeaEditor()} />
+    </TabHeader>
+  );
+
+  if (query.data) {
+    return (
+      <Screen header={header}>
+        <WishlistContent {...query.data} />
+      </Screen>
+    );
+  }
+  return (
+    <ScrollScreen header={header}>
+      <QueryContent query={query}>{() => null}</QueryContent>
+    </ScrollScreen>
+  );
 }

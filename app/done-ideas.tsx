@@ -1,0 +1,1 @@
+export { DoneIdeasScreen as default } from "@/components/wishlist/done-ideas-screen";
