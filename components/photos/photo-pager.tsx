@@ -13,12 +13,20 @@ interface PhotoPagerProps {
   height: number;
   /** Moves the caption from the bottom left corner. */
   captionClassName?: string;
+  /** Suspends auto-lock in the viewer that a tap opens. */
+  keepsViewerAwake?: boolean;
   /** Overlays, such as a `Fade`, drawn above the photos and below the caption. */
   children?: ReactNode;
 }
 
 /** Swipeable photos, cropped to fill `height`. A tap opens the viewer. */
-export function PhotoPager({ photos, height, captionClassName, children }: PhotoPagerProps): ReactNode {
+export function PhotoPager({
+  photos,
+  height,
+  captionClassName,
+  keepsViewerAwake,
+  children,
+}: PhotoPagerProps): ReactNode {
   const windowWidth = useWindowDimensions().width;
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const [scrolledIndex, setScrolledIndex] = useState(0);
@@ -40,7 +48,7 @@ export function PhotoPager({ photos, height, captionClassName, children }: Photo
             key={photo.id}
             aria-label={getPhotoLabel(photos, index)}
             accessibilityHint="Opens the photo full screen"
-            onPress={() => openPhotoViewer({ photos, initialIndex: index })}
+            onPress={() => openPhotoViewer({ photos, initialIndex: index, keepsScreenAwake: keepsViewerAwake })}
             className="active:scale-100 active:opacity-90"
             style={{ width, height }}
           >

@@ -6,6 +6,7 @@ import { PhotoGallery } from "@/components/photos/photo-gallery";
 import { Viewport } from "@/components/photos/viewport";
 import { DarkScope } from "@/components/ui/dark-scope";
 import { IconButton } from "@/components/ui/icon-button";
+import { KeepAwake } from "@/components/ui/keep-awake";
 import { closeScreen } from "@/components/ui/navigation";
 import { Screen } from "@/components/ui/screen";
 import { clearPhotoViewerRequest, usePhotoViewerStore } from "@/store/photo-viewer";
@@ -19,6 +20,7 @@ export function PhotoViewerScreen(): ReactNode {
     <DarkScope>
       {request && request.photos.length > 0 ? (
         <Screen>
+          {request.keepsScreenAwake && <KeepAwake />}
           <View className="flex-1" style={{ paddingBottom: bottomInset }} onAccessibilityEscape={closeScreen}>
             <Viewport>{(viewport) => <PhotoGallery {...request} viewport={viewport} />}</Viewport>
             <IconButton

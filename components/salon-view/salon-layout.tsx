@@ -28,7 +28,7 @@ export function SalonLayout({ photos = [], hasCompactPhotos = false, children }:
     <>
       <ScrollView {...scrollProps} indicatorStyle="white" contentContainerClassName="grow">
         {hasPhotos ? (
-          <PhotoPager photos={photos} height={photoHeight}>
+          <PhotoPager photos={photos} height={photoHeight} keepsViewerAwake>
             <Fade edge="bottom" className="-bottom-px h-12" />
           </PhotoPager>
         ) : (

@@ -3,18 +3,31 @@ import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { useForegroundEffect } from "@/hooks/use-foreground-effect";
 
-/** Only one screen is focused at a time, so all screens share one tag. */
 const WAKE_LOCK_TAG = "focused-screen";
 
-/** Suspends auto-lock while it is mounted in the focused screen. Mount at most one per screen. */
+/** During a transition, the next screen can take the lock before the previous screen gives it up. */
+let holderCount = 0;
+
+/** Suspends auto-lock while it is mounted in the focused screen. */
 export function KeepAwake(): ReactNode {
   return useIsFocused() ? <WakeLock /> : null;
 }
 
 function WakeLock(): ReactNode {
   useForegroundEffect(renewWakeLock);
-  useEffect(() => releaseWakeLock, []);
+  useEffect(() => registerHolder(), []);
   return null;
+}
+
+/** Returns the function that unregisters the holder, and releases the lock when it was the last one. */
+function registerHolder(): () => void {
+  holderCount += 1;
+  return () => {
+    holderCount -= 1;
+    if (holderCount === 0) {
+      releaseWakeLock();
+    }
+  };
 }
 
 /**

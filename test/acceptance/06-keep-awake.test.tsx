@@ -59,3 +59,10 @@ test("auto-lock resumes while another screen covers Salon View", async () => {
   await act(() => router.push("/nails"));
   expect(mockDevice.isScreenKeptOn).toBe(false);
 });
+
+test("the screen stays on while a photo of Salon View is open", async () => {
+  await openSalonView();
+  await pressButton(/^Finished photo/);
+  await screen.findByRole("button", { name: "Close photo" });
+  expect(mockDevice.isScreenKeptOn).toBe(true);
+});
