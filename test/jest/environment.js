@@ -3,8 +3,15 @@ const ExpoEnvironment = require(require("jest-expo/jest-preset").testEnvironment
 
 const canvasKitPromise = initializeCanvasKit();
 
-/** Provides the `CanvasKit` global that Skia's Jest mock reads, with one WebAssembly instance per worker. */
-module.exports = class CanvasKitEnvironment extends ExpoEnvironment {
+const initialTimeZone = process.env.TZ ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** A test file gets a copy of `process.env`, so only the environment can change the time zone of the process. */
+function setProcessTimeZone(timeZone = initialTimeZone) {
+  process.env.TZ = timeZone;
+}
+
+/** Provides `setProcessTimeZone`, and the `CanvasKit` global that Skia's Jest mock reads (one instance per worker). */
+module.exports = class TestEnvironment extends ExpoEnvironment {
   constructor(config, context) {
     super(config, context);
     this.customExportConditions = config.projectConfig.testEnvironmentOptions.customExportConditions;
@@ -13,5 +20,6 @@ module.exports = class CanvasKitEnvironment extends ExpoEnvironment {
   async setup() {
     await super.setup();
     this.global.CanvasKit = await canvasKitPromise;
+    this.global.setProcessTimeZone = setProcessTimeZone;
   }
 };

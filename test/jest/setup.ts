@@ -4,3 +4,5 @@ jest.mock("fast-check", () => {
   fastCheck.configureGlobal({ seed: 20_250_310 });
   return fastCheck;
 });
+
+afterEach(() => globalThis.setProcessTimeZone());
