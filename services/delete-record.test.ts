@@ -38,7 +38,7 @@ test("cancels the reminder", async () => {
 
 test("keeps the record and its files after a failed write", async () => {
   failNextWrite(adapters);
-  await expect(deleteRecord(adapters, record.id)).rejects.toThrow();
+  await expect(deleteRecord(adapters, record.id)).rejects.toThrow("disk I/O error");
   expect(await readRecords(adapters)).toEqual([record]);
   expect(adapters.photoStorage.getFileNames()).toHaveLength(2);
 });

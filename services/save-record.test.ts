@@ -112,7 +112,7 @@ describe("Wear Again", () => {
 
   test("leaves no copy after a failed write", async () => {
     failNextWrite(adapters);
-    await expect(saveRecord(adapters, draft)).rejects.toThrow();
+    await expect(saveRecord(adapters, draft)).rejects.toThrow("disk I/O error");
     expect(adapters.photoStorage.getFileNames()).toHaveLength(2);
   });
 
@@ -148,7 +148,7 @@ describe("a record from an idea", () => {
 
   test("leaves the idea open after a failed write", async () => {
     failNextWrite(adapters);
-    await expect(saveRecord(adapters, draft)).rejects.toThrow();
+    await expect(saveRecord(adapters, draft)).rejects.toThrow("disk I/O error");
     expect(await readIdea()).toEqual(idea);
   });
 

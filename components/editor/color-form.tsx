@@ -104,7 +104,7 @@ export function ColorForm({ initialPolish, photos, colors, onSubmit }: ColorForm
         <View ref={getAnchorRef("code")} collapsable={false}>
           <TextField
             label="Code"
-            placeholder="Number or name, optional"
+            placeholder="Optional"
             autoCorrect={false}
             returnKeyType="done"
             value={values.code}

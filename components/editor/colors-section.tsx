@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { ColorMenu } from "@/components/editor/color-menu";
 import { useColorActions } from "@/components/editor/use-color-actions";
+import { FieldError } from "@/components/ui/field-error";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -14,9 +15,10 @@ import { getPolishName, type PolishColor } from "@/domain/color";
 interface ColorsSectionProps {
   colors: readonly PolishColor[];
   hasPhotos: boolean;
+  error: string | undefined;
 }
 
-export function ColorsSection({ colors, hasPhotos }: ColorsSectionProps): ReactNode {
+export function ColorsSection({ colors, hasPhotos, error }: ColorsSectionProps): ReactNode {
   const { openColorForm, sampleColor } = useColorActions();
   const isLargeText = useIsLargeText();
   const [menuColorId, setMenuColorId] = useState<string | null>(null);
@@ -25,6 +27,7 @@ export function ColorsSection({ colors, hasPhotos }: ColorsSectionProps): ReactN
 
   return (
     <Section title="Colors" action={colors.length > 0 ? addAction : undefined}>
+      <FieldError message={error} className="pt-0 pb-2" />
       <ListGroup>
         {colors.map((color) => {
           const name = getPolishName(color);

@@ -18,7 +18,7 @@ import type { PhotoIntake } from "@/hooks/use-photo-intake";
 import { setDraftFields } from "@/store/record-draft";
 
 /** The fields that can hold an invalid value, from top to bottom. The other controls refuse invalid input. */
-export const ERROR_FIELDS = ["photos", "date", "technique", "technician", "price", "notes"] as const;
+export const ERROR_FIELDS = ["photos", "date", "colors", "technique", "technician", "price", "notes"] as const;
 export type ErrorField = (typeof ERROR_FIELDS)[number];
 
 interface RecordFormFieldsProps {
@@ -55,7 +55,9 @@ export function RecordFormFields({ draft, errors, photoIntake, getAnchorRef }: R
         />
       </View>
       {origin !== "edit" && isVisitSetupEmpty(fields) && <LastSetupChip />}
-      <ColorsSection colors={fields.colors} hasPhotos={fields.photos.length > 0} />
+      <View ref={getAnchorRef("colors")} collapsable={false}>
+        <ColorsSection colors={fields.colors} hasPhotos={fields.photos.length > 0} error={errors.colors} />
+      </View>
       <StyleSections shape={fields.shape} length={fields.length} type={fields.type} />
       <View ref={getAnchorRef("technique")} collapsable={false}>
         <TextField

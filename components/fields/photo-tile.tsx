@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator, useWindowDimensions, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { PhotoImage } from "@/components/ui/photo-image";
 import { Pressable } from "@/components/ui/pressable";
@@ -8,6 +8,8 @@ import { useThemeColor } from "@/components/ui/theme";
 import { type Photo, PHOTO_ROLE_LABELS } from "@/domain/photo";
 
 const TILE_CLASSES = "aspect-5/6 overflow-hidden rounded-2xl border-continuous";
+/** The window width, at the default text size, from which the longest role and a chevron fit on a tile. */
+const CHEVRON_MIN_WIDTH = 350;
 
 interface PhotoTileProps {
   photo: Photo;
@@ -18,6 +20,7 @@ interface PhotoTileProps {
 }
 
 export function PhotoTile({ photo, positionLabel, showsRole, onPress }: PhotoTileProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   const roleLabel = PHOTO_ROLE_LABELS[photo.role];
   return (
     <Pressable
@@ -36,12 +39,15 @@ export function PhotoTile({ photo, positionLabel, showsRole, onPress }: PhotoTil
               color="on-scrim"
               numberOfLines={1}
               maxFontSizeMultiplier={1.5}
-              className="shrink pl-0.5"
+              className="shrink px-0.5"
             >
               {roleLabel}
             </Text>
           )}
-          <Icon name={showsRole ? "chevron-down" : "more"} size={showsRole ? 14 : 18} color="on-scrim" />
+          {showsRole && width / fontScale >= CHEVRON_MIN_WIDTH && (
+            <Icon name="chevron-down" size={14} color="on-scrim" />
+          )}
+          {!showsRole && <Icon name="more" size={18} color="on-scrim" />}
         </View>
       </View>
     </Pressable>

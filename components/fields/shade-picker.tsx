@@ -10,7 +10,7 @@ import { NailSwatch } from "@/components/ui/nail-swatch";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { TextInput } from "@/components/ui/text-input";
-import { mergeClassNames, useThemeColor } from "@/components/ui/theme";
+import { mergeClassNames, useIsLargeText, useThemeColor } from "@/components/ui/theme";
 import { parseHexColor } from "@/domain/color";
 import { COMMON_SHADES } from "@/domain/common-shades";
 
@@ -26,13 +26,14 @@ interface ShadePickerProps {
 /** A card with three ways to choose a shade: hex entry, common polish shades and sliders. */
 export function ShadePicker({ hexText, onChange, onSample, error }: ShadePickerProps): ReactNode {
   const hex = parseHexColor(hexText);
+  const isLargeText = useIsLargeText();
   const blankColor = useThemeColor("fill");
   return (
     <Card>
       <View className="px-4 py-3">
-        <View className="flex-row items-center gap-4">
+        <View className={isLargeText ? "items-center gap-2" : "flex-row items-center gap-4"}>
           <NailSwatch fill={hex ?? blankColor} height={64} />
-          <View className="min-w-0 flex-1 gap-1">
+          <View className={isLargeText ? "w-full gap-1" : "min-w-0 flex-1 gap-1"}>
             <Text variant="footnote" color="muted" aria-hidden>
               Hex value
             </Text>

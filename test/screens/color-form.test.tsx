@@ -1,12 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { buildColor, buildRecord } from "@/test/support/builders";
-import { enterText, pressControl, renderEditor, saveAndReadRecord } from "@/test/support/editor-screen";
+import { enterText, pressControl, renderEdit, renderEditor, saveAndReadRecord } from "@/test/support/editor-screen";
 import { renderApp } from "@/test/support/render-app";
 
 const NAVY = { brand: "Atelier Gel", code: "N-214", hex: "#14405C" };
 const AMBER = { brand: "Atelier Gel", code: "Amber 07", hex: "#D99A2B" };
 
-const renderEdit = (fields) => renderEditor([buildRecord({ id: "record", ...fields })], "?recordId=record");
 const saveAndReadColors = async (adapters) => (await saveAndReadRecord(adapters)).colors;
 
 async function openNewColorForm() {

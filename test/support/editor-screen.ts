@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import type { PickedImage } from "@/adapters/photo-picker";
 import type { ManicureRecord } from "@/domain/record";
-import { buildPickedImage } from "@/test/support/builders";
+import { buildPickedImage, buildRecord } from "@/test/support/builders";
 import { readRecords } from "@/test/support/drafts";
 import { advanceTimers, type RenderedApp, renderApp } from "@/test/support/render-app";
 import { seedRecords } from "@/test/support/seed";
@@ -14,6 +14,11 @@ export async function renderEditor(records: ManicureRecord[] = [], query = ""): 
   const app = await renderApp({ adapters, initialUrl: `/editor${query}` });
   await advanceTimers();
   return app;
+}
+
+/** Opens the Record Editor on a stored record that has the id "record" and `fields`. */
+export function renderEdit(fields: Partial<ManicureRecord> = {}): Promise<RenderedApp> {
+  return renderEditor([buildRecord({ id: "record", ...fields })], "?recordId=record");
 }
 
 /** Presses the control, and renders the result of the work that it starts. */
