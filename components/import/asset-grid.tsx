@@ -9,6 +9,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { LoadFailure } from "@/components/ui/query-content";
 import { SCREEN_MARGIN } from "@/components/ui/screen";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
+import { useIsLargeText } from "@/components/ui/theme";
 import { listImportedAssetIds } from "@/db/imported-assets";
 import type { AssetSection, LibraryAsset } from "@/domain/library-asset";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
@@ -19,6 +20,8 @@ import { retainSelection } from "@/store/import-selection";
 const COLUMN_COUNT = 3;
 const COLUMN_INDEXES = range(COLUMN_COUNT);
 const SKELETON_ROW_COUNT = 4;
+/** An off-screen row keeps its images in memory, and the pool of such rows is unbounded by default. */
+const MAX_RECYCLED_ROW_COUNT = 12;
 
 type GridItem =
   | { type: "header"; key: string; section: AssetSection }
@@ -70,6 +73,8 @@ interface LoadedGridProps {
 function LoadedGrid({ list, importedIds, assets, header }: LoadedGridProps): ReactNode {
   const { hasFailed, retry, loadMonth, loadNextPage } = assets;
   const items = list.sections.flatMap(buildGridItems);
+  const headerIndexes = range(items.length).filter((index) => items[index]?.type === "header");
+  const isLargeText = useIsLargeText();
 
   function renderItem({ item }: { item: GridItem }): ReactElement {
     if (item.type === "header") {
@@ -94,7 +99,9 @@ function LoadedGrid({ list, importedIds, assets, header }: LoadedGridProps): Rea
   return (
     <FlashList
       data={items}
-      stickyHeaderIndices={range(items.length).filter((index) => items[index]?.type === "header")}
+      // At large text sizes, a sticky header would cover much of the grid.
+      stickyHeaderIndices={isLargeText ? undefined : headerIndexes}
+      maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

@@ -46,7 +46,7 @@ export function ImportProgressScreen({ progress, onCancel }: ImportProgressScree
       footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
     >
       <KeepAwake />
-      <View className="grow items-center justify-center gap-3 px-6 py-8">
+      <View className="grow items-center justify-center gap-3 py-8">
         {progress ? (
           <ImageFrame uri={progress.asset.uri} className={PHOTO_CLASSES} />
         ) : (
@@ -60,8 +60,10 @@ export function ImportProgressScreen({ progress, onCancel }: ImportProgressScree
             ? `${(progress.index + 1).toLocaleString("en-US")} of ${formatCount(progress.totalCount, "photo")}`
             : "Getting ready"}
         </Text>
-        <ProgressBar label="Import progress" fraction={progress ? progress.index / progress.totalCount : 0} />
-        <Text variant="footnote" color="muted" className="mt-1 text-center">
+        <View className="w-full px-6">
+          <ProgressBar label="Import progress" fraction={progress ? progress.index / progress.totalCount : 0} />
+        </View>
+        <Text variant="footnote" color="muted" className="mt-1 px-6 text-center">
           Keep Topcoat open. Photos in the cloud can take a little longer.
         </Text>
       </View>

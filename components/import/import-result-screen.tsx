@@ -47,21 +47,21 @@ export function ImportResultScreen({ job, onResume }: { job: ImportJob; onResume
           <ListRow
             icon="calendar"
             title={`${formatCount(job.undatedCount, "photo")} had no date`}
-            subtitle="Filed under today. You can edit the date any time."
+            subtitle="Filed under today, and easy to change."
           />
         )}
         {failedCount > 0 && (
           <ListRow
             icon="warning"
             title={`${formatCount(failedCount, "photo")} couldn’t be imported`}
-            subtitle="A photo that’s only in the cloud needs a connection."
+            subtitle="Photos in the cloud need a connection."
           />
         )}
         {pendingCount > 0 && <ListRow icon="clock" title={`${formatCount(pendingCount, "photo")} still to import`} />}
         {!isComplete && (
           <View className="p-1">
             <Button
-              label={pendingCount > 0 ? "Import the rest" : "Try again"}
+              label={pendingCount > 0 ? "Resume import" : "Try again"}
               variant="plain"
               size="small"
               onPress={onResume}
@@ -77,15 +77,11 @@ export function ImportResultScreen({ job, onResume }: { job: ImportJob; onResume
           <ListRow
             icon="bell"
             title="Want a reminder?"
-            subtitle={`We’ll send one on ${reminderDate} to ask how well they lasted.`}
+            subtitle={`On ${reminderDate} we’ll ask how well they lasted.`}
           />
         )}
         {permission === "denied" && (
-          <ListRow
-            icon="bell-off"
-            title="Notifications are off"
-            subtitle="Look for the Rate badge in your journal instead."
-          />
+          <ListRow icon="bell-off" title="Notifications are off" subtitle="Look for the Rate badge in your journal." />
         )}
         {permission === "denied" && (
           <View className="p-1">

@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { mergeClassNames } from "@/components/ui/theme";
+import { mergeClassNames, useIsLargeText } from "@/components/ui/theme";
 import { countCombinedRecords } from "@/domain/import-plan";
 import type { LibraryAsset } from "@/domain/library-asset";
 import { formatCount } from "@/domain/text";
@@ -23,6 +23,7 @@ export function SelectionFooter({ onImport }: SelectionFooterProps): ReactNode {
   const assets = [...useImportSelectionStore((selection) => selection.assets).values()];
   const combinedCount = countCombinedRecords(assets, useCurrentDate());
   const [combinesSameDay, setCombinesSameDay] = useState(false);
+  const isLargeText = useIsLargeText();
   return (
     <>
       {combinedCount < assets.length && (
@@ -37,9 +38,11 @@ export function SelectionFooter({ onImport }: SelectionFooterProps): ReactNode {
             <Text variant="subhead" weight="medium" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
               {COMBINE_LABEL}
             </Text>
-            <Text variant="footnote" color="muted" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
-              {`Adds ${formatCount(combinesSameDay ? combinedCount : assets.length, "manicure")} to your journal`}
-            </Text>
+            {!isLargeText && (
+              <Text variant="footnote" color="muted">
+                {`Adds ${formatCount(combinesSameDay ? combinedCount : assets.length, "manicure")} to your journal`}
+              </Text>
+            )}
           </View>
           <View
             className={mergeClassNames(

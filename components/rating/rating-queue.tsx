@@ -62,7 +62,7 @@ export function RatingQueue({ dueIds }: { dueIds: readonly string[] }): ReactNod
 function QueueResult({ ratedCount, skippedCount }: { ratedCount: number; skippedCount: number }): ReactNode {
   const sentences = [
     ratedCount > 0 && `You rated ${formatCount(ratedCount, "manicure")}.`,
-    skippedCount > 0 && "Whatever you skipped keeps its Rate badge in your journal.",
+    skippedCount > 0 && "The ones you skipped keep their Rate badge.",
   ].filter(Boolean);
   return (
     <ScrollScreen header={<ModalHeader title="Rate" />} footer={<Button label="Close" onPress={closeScreen} />}>

@@ -169,7 +169,7 @@ describe("while the second of two photos is loading", () => {
     await pressButton("Cancel");
 
     expect(await findHeading("1 photo imported")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Import the rest" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Resume import" })).toBeOnTheScreen();
   });
 
   test.each([

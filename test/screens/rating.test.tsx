@@ -50,7 +50,7 @@ test("Skip advances and leaves the record unrated", async () => {
   await pressButton("Wear: 5 stars");
   await pressButton("Done");
 
-  expect(screen.getByText(/You rated 1 manicure\. Whatever you skipped/)).toBeOnTheScreen();
+  expect(screen.getByText(/You rated 1 manicure\. The ones you skipped/)).toBeOnTheScreen();
   expect(await listStoredRecords(adapters)).toMatchObject([{ wearRating: 5 }, { wearRating: null }]);
 });
 
