@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList } from "react-native";
 import { Icon } from "@/components/ui/icon";
-import { Separator } from "@/components/ui/list-group";
+import { ListGroupItem } from "@/components/ui/list-group-item";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
-import { mergeClassNames } from "@/components/ui/theme";
 
 interface Option {
   key: string;
@@ -36,14 +35,7 @@ export function OptionList({ options, optionRole, emptyMessage, onPress }: Optio
       initialNumToRender={16}
       keyboardShouldPersistTaps="handled"
       renderItem={({ item, index }) => (
-        <View
-          className={mergeClassNames(
-            "overflow-hidden border-continuous bg-card",
-            index === 0 && "rounded-t-2xl",
-            index === options.length - 1 && "rounded-b-2xl",
-          )}
-        >
-          {index > 0 && <Separator />}
+        <ListGroupItem index={index} itemCount={options.length}>
           <ListRow
             title={item.title}
             subtitle={item.subtitle}
@@ -52,7 +44,7 @@ export function OptionList({ options, optionRole, emptyMessage, onPress }: Optio
             trailing={item.isSelected ? <Icon name="check" color="primary" /> : null}
             onPress={() => onPress(item.key)}
           />
-        </View>
+        </ListGroupItem>
       )}
     />
   );

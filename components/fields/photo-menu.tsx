@@ -11,8 +11,9 @@ export interface PhotoListProps {
   onChange: (photos: Photo[]) => void;
   /** Shows each photo's role and lets the user change it. */
   showsRoles?: boolean;
-  /** Adds "Pick a shade" to each photo's menu. */
+  /** Adds `sampleLabel` to each photo's menu. */
   onSample?: (photo: Photo) => void;
+  sampleLabel?: string;
 }
 
 interface PhotoMenuProps extends PhotoListProps {
@@ -24,7 +25,15 @@ export function formatPhotoPosition(index: number, photoCount: number): string {
   return `Photo ${index + 1} of ${photoCount}`;
 }
 
-export function PhotoMenu({ photo, photos, showsRoles, onChange, onSample, onClose }: PhotoMenuProps): ReactNode {
+export function PhotoMenu({
+  photo,
+  photos,
+  showsRoles,
+  onChange,
+  onSample,
+  sampleLabel = "Pick a shade",
+  onClose,
+}: PhotoMenuProps): ReactNode {
   const index = photos.indexOf(photo);
   const roleActions = PHOTO_ROLES.map((role) => ({
     label: PHOTO_ROLE_LABELS[role],
@@ -34,7 +43,7 @@ export function PhotoMenu({ photo, photos, showsRoles, onChange, onSample, onClo
   }));
   const actions: (SheetAction | false | undefined)[] = [
     ...(showsRoles ? roleActions : []),
-    onSample && { label: "Pick a shade", icon: "eyedropper", onPress: () => onSample(photo) },
+    onSample && { label: sampleLabel, icon: "eyedropper", onPress: () => onSample(photo) },
     index > 0 && { label: "Move earlier", icon: "arrow-left", onPress: () => onChange(moveItem(photos, photo.id, -1)) },
     index < photos.length - 1 && {
       label: "Move later",
