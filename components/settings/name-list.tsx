@@ -56,7 +56,7 @@ export function NameList({ table, usages, hint, contentContainerStyle, onPress }
         </View>
       }
       ListEmptyComponent={
-        <EmptyState icon="search" title="No matches" message="Check the spelling, or try part of the name.">
+        <EmptyState icon="search" title="No matches" message="Try just part of the name.">
           <Button label={`Show all ${noun}s`} variant="secondary" onPress={() => setSearchText("")} />
         </EmptyState>
       }

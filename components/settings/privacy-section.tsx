@@ -20,7 +20,7 @@ export function PrivacySection(): ReactNode {
           cloud backup, so save a backup to keep them safe.
         </Text>
         <Text variant="subhead" color="muted">
-          Topcoat goes online only to load the More apps list.
+          Topcoat goes online only to load a list of our other apps.
         </Text>
       </Card>
     </Section>

@@ -36,11 +36,11 @@ export function ReminderDelayPicker(): ReactNode {
           onPress={() => changeDelay(reminderDelayDays - 1)}
         />
         <View accessible aria-live="polite" className="flex-1">
-          <Text variant="display" maxFontSizeMultiplier={1.3} className="text-center">
-            {formatCount(reminderDelayDays, "day")}
+          <Text variant="display" className="text-center">
+            {reminderDelayDays}
           </Text>
           <Text variant="footnote" color="muted" className="text-center">
-            after an import
+            {reminderDelayDays === 1 ? "day" : "days"} after an import
           </Text>
         </View>
         <IconButton
