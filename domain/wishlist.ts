@@ -1,10 +1,15 @@
 import type { Idea, IdeaPin } from "@/domain/idea";
+import { matchesSearch } from "@/domain/text";
 
 export interface IdeaMove {
   ideaId: string;
   pin: IdeaPin;
   /** The idea's index among the open ideas with `pin` after the move. An index past the end appends it. */
   index: number;
+}
+
+export function searchIdeas(ideas: readonly Idea[], query: string): Idea[] {
+  return ideas.filter(({ title, notes, tagNames }) => matchesSearch([title, notes, ...tagNames].join(" "), query));
 }
 
 /** Returns the open `ideas` after `move`. Only the order among ideas with the same pin is significant. */

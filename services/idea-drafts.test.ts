@@ -13,7 +13,7 @@ beforeEach(async () => {
   adapters = await createTestAdapters();
 });
 
-function buildIdeaDraft(changes, idea = undefined) {
+function buildIdeaDraft(changes, idea = null) {
   const draft = idea ? createIdeaDraft(idea) : createBlankIdeaDraft("new");
   return { ...draft, fields: { ...draft.fields, ...changes } };
 }

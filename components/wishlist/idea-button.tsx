@@ -9,9 +9,11 @@ const MAX_SUMMARY_LENGTH = 140;
 
 export interface IdeaItemProps {
   idea: Idea;
+  /** `index` and `ideaCount` refer to the ideas that the section lists. */
   index: number;
-  /** The number of ideas in the idea's section. */
   ideaCount: number;
+  /** Adds the drag handle, which must be inside a `Sortable.Grid`, and the move actions. */
+  isSortable: boolean;
   onReorder: (index: number) => void;
   onTogglePin: () => void;
 }
@@ -28,12 +30,13 @@ export function formatIdeaSummary({ pin, notes, tagNames }: Idea): string {
 }
 
 /** Opens the idea, and has the move actions that screen readers use in place of the drag handle. */
-export function IdeaButton({ idea, index, ideaCount, onReorder, className, children }: IdeaButtonProps): ReactNode {
+export function IdeaButton(props: IdeaButtonProps): ReactNode {
+  const { idea, index, ideaCount, isSortable, onReorder, className, children } = props;
   const actions = [
     { name: "moveUp", label: "Move up", targetIndex: index - 1 },
     { name: "moveDown", label: "Move down", targetIndex: index + 1 },
     { name: "moveToTop", label: "Move to top", targetIndex: 0 },
-  ].filter(({ targetIndex }) => targetIndex !== index && targetIndex >= 0 && targetIndex < ideaCount);
+  ].filter(({ targetIndex }) => isSortable && targetIndex !== index && targetIndex >= 0 && targetIndex < ideaCount);
 
   function performAction(actionName: string): void {
     const action = actions.find(({ name }) => name === actionName);

@@ -8,7 +8,7 @@ import type { IdeaItemProps } from "@/components/wishlist/idea-button";
 import { formatIdeaTitle } from "@/domain/idea";
 
 /** The pin and the drag handle: side by side, or stacked at large text sizes. */
-export function IdeaControls({ idea, ideaCount, onTogglePin }: IdeaItemProps): ReactNode {
+export function IdeaControls({ idea, isSortable, onTogglePin }: IdeaItemProps): ReactNode {
   const title = formatIdeaTitle(idea);
   const isNext = idea.pin === "next";
   return (
@@ -19,7 +19,7 @@ export function IdeaControls({ idea, ideaCount, onTogglePin }: IdeaItemProps): R
         aria-label={isNext ? `Move ${title} to Someday` : `Pin ${title} as Next`}
         onPress={onTogglePin}
       />
-      {ideaCount > 1 && (
+      {isSortable && (
         <Sortable.Handle>
           <View aria-hidden testID={`drag-handle-${idea.title}`} className="size-11 items-center justify-center">
             <Icon name="drag-handle" color="muted" />

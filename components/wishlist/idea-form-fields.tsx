@@ -35,6 +35,7 @@ export function IdeaFormFields(props: IdeaFormFieldsProps): ReactNode {
           intake={photoIntake}
           error={errors.photos}
           onChange={(photos) => onChange({ photos })}
+          sampleLabel="Find by color"
           onSample={onSample}
         />
       </View>

@@ -1,55 +1,41 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { type AnimatedRef, useReducedMotion } from "react-native-reanimated";
-import type Animated from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 import { Button } from "@/components/ui/button";
 import { playHaptic } from "@/components/ui/haptics";
 import { Icon } from "@/components/ui/icon";
-import { useBottomPadding } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { NextIdeaCard } from "@/components/wishlist/next-idea-card";
 import { SomedayIdeaRow } from "@/components/wishlist/someday-idea-row";
-import { IDEA_PIN_LABELS, type IdeaPin } from "@/domain/idea";
+import { type ScrollViewRef, SortableIdeaList } from "@/components/wishlist/sortable-idea-list";
+import { type Idea, IDEA_PIN_LABELS, type IdeaPin } from "@/domain/idea";
 import type { IdeaOrder } from "@/hooks/use-idea-order";
 import { showToast } from "@/store/toast";
 
-/** The distance from the visible edge of the list at which a drag starts to scroll, in points. */
-const AUTO_SCROLL_OFFSET = 64;
-
 /** `Sortable.Grid` does not virtualize its items, so a section mounts `pageSize` of them at a time. */
 const SECTIONS = {
-  next: {
-    Item: NextIdeaCard,
-    pageSize: 5,
-    rowGap: 12,
-    className: "",
-    icon: "pin",
-    hint: "Pin an idea to have it ready for your next appointment.",
-  },
-  someday: {
-    Item: SomedayIdeaRow,
-    pageSize: 20,
-    rowGap: 0,
-    className: "rounded-2xl border-continuous bg-card",
-    icon: "sparkles",
-    hint: "Seen a look you love? Tap + to keep it for later.",
-  },
+  next: { Item: NextIdeaCard, pageSize: 5, rowGap: 12, className: "" },
+  someday: { Item: SomedayIdeaRow, pageSize: 20, rowGap: 0, className: "rounded-2xl border-continuous bg-card" },
+};
+
+const EMPTY_HINTS = {
+  next: { icon: "pin", text: "Pin an idea to have it ready for your next appointment." },
+  someday: { icon: "sparkles", text: "Seen a look you love? Tap + to keep it for later." },
 } as const;
 
 interface IdeaSectionProps {
   pin: IdeaPin;
   order: IdeaOrder;
-  scrollViewRef: AnimatedRef<Animated.ScrollView>;
+  /** During a search, replaces `order.ideas` with a subset that cannot be reordered. */
+  matches: Idea[] | null;
+  scrollViewRef: ScrollViewRef;
 }
 
-export function IdeaSection({ pin, order, scrollViewRef }: IdeaSectionProps): ReactNode {
-  const { Item, pageSize, rowGap, className, icon, hint } = SECTIONS[pin];
-  const [visibleCount, setVisibleCount] = useState<number>(pageSize);
-  const isMotionReduced = useReducedMotion();
-  const bottomPadding = useBottomPadding();
-  const ideas = order.ideas.filter((idea) => idea.pin === pin);
+export function IdeaSection({ pin, order, matches, scrollViewRef }: IdeaSectionProps): ReactNode {
+  const { Item, pageSize, rowGap, className } = SECTIONS[pin];
+  const [visibleCount, setVisibleCount] = useState(pageSize);
+  const ideas = (matches ?? order.ideas).filter((idea) => idea.pin === pin);
   const title = IDEA_PIN_LABELS[pin];
 
   function reorderIdea(ideaId: string, index: number): void {
@@ -58,60 +44,52 @@ export function IdeaSection({ pin, order, scrollViewRef }: IdeaSectionProps): Re
     void order.submitMove({ ideaId, pin, index });
   }
 
-  async function togglePin(ideaId: string, index: number): Promise<void> {
+  async function togglePin(ideaId: string): Promise<void> {
+    const index = order.ideas.filter((idea) => idea.pin === pin).findIndex((idea) => idea.id === ideaId);
     playHaptic("impact");
     if (await order.submitMove({ ideaId, pin: pin === "next" ? "someday" : "next", index: 0 })) {
       showToast({
         message: pin === "next" ? "Moved to Someday" : "Pinned as Next",
-        action: { label: "Undo", onPress: () => reorderIdea(ideaId, index) },
+        action: { label: "Undo", onPress: () => void order.submitMove({ ideaId, pin, index }) },
       });
     }
   }
 
-  if (ideas.length === 0) {
+  function renderIdea(idea: Idea, index: number): ReactNode {
     return (
-      <Section title={title}>
-        <View className="flex-row items-center gap-3 rounded-2xl border border-dashed border-continuous border-border p-4">
-          <Icon name={icon} color="primary" />
-          <Text variant="subhead" color="muted" className="flex-1">
-            {hint}
-          </Text>
-        </View>
-      </Section>
+      <Item
+        key={idea.id}
+        idea={idea}
+        index={index}
+        ideaCount={ideas.length}
+        isSortable={matches === null && ideas.length > 1}
+        onReorder={(targetIndex) => reorderIdea(idea.id, targetIndex)}
+        onTogglePin={() => void togglePin(idea.id)}
+      />
     );
   }
+
+  if (ideas.length === 0) {
+    return matches === null && <EmptySection pin={pin} />;
+  }
+  const visibleIdeas = ideas.slice(0, visibleCount);
   return (
     <Sortable.Layer>
       <Section title={ideas.length > pageSize ? `${title} · ${ideas.length}` : title}>
-        <View className={className}>
-          <Sortable.Grid
-            // The grid keeps its own order, which only a remount resets when `data` is the same as before the drag.
-            key={order.failureCount}
-            data={ideas.slice(0, visibleCount)}
-            renderItem={({ item, index }) => (
-              <Item
-                idea={item}
-                index={index}
-                ideaCount={ideas.length}
-                onReorder={(targetIndex) => reorderIdea(item.id, targetIndex)}
-                onTogglePin={() => void togglePin(item.id, index)}
-              />
-            )}
-            rowGap={rowGap}
-            customHandle
-            scrollableRef={scrollViewRef}
-            autoScrollActivationOffset={[AUTO_SCROLL_OFFSET, AUTO_SCROLL_OFFSET + bottomPadding]}
-            overDrag="vertical"
-            dragActivationDelay={0}
-            enableActiveItemSnap={false}
-            activeItemScale={isMotionReduced ? 1 : 1.02}
-            inactiveItemOpacity={1}
-            itemEntering={null}
-            itemExiting={null}
-            onDragStart={() => playHaptic("impact")}
-            onOrderChange={() => playHaptic("selection")}
-            onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && reorderIdea(key, toIndex)}
-          />
+        <View className={className} style={{ rowGap }}>
+          {matches === null ? (
+            <SortableIdeaList
+              // The grid keeps its own order, which only a remount resets when `ideas` is the same as before the drag.
+              key={order.failureCount}
+              ideas={visibleIdeas}
+              rowGap={rowGap}
+              scrollViewRef={scrollViewRef}
+              renderIdea={renderIdea}
+              onReorder={reorderIdea}
+            />
+          ) : (
+            visibleIdeas.map(renderIdea)
+          )}
         </View>
         {ideas.length > visibleCount && (
           <Button
@@ -126,5 +104,19 @@ export function IdeaSection({ pin, order, scrollViewRef }: IdeaSectionProps): Re
         )}
       </Section>
     </Sortable.Layer>
+  );
+}
+
+function EmptySection({ pin }: { pin: IdeaPin }): ReactNode {
+  const { icon, text } = EMPTY_HINTS[pin];
+  return (
+    <Section title={IDEA_PIN_LABELS[pin]}>
+      <View className="flex-row items-center gap-3 rounded-2xl border border-dashed border-continuous border-border p-4">
+        <Icon name={icon} color="primary" />
+        <Text variant="subhead" color="muted" className="flex-1">
+          {text}
+        </Text>
+      </View>
+    </Section>
   );
 }

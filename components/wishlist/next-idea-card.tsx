@@ -7,7 +7,6 @@ import { Card } from "@/components/ui/card";
 import { PhotoImage } from "@/components/ui/photo-image";
 import { Text } from "@/components/ui/text";
 import { mergeClassNames, useIsLargeText } from "@/components/ui/theme";
-import { DragOutline } from "@/components/wishlist/drag-outline";
 import { formatIdeaSummary, IdeaButton, type IdeaItemProps } from "@/components/wishlist/idea-button";
 import { IdeaControls } from "@/components/wishlist/idea-controls";
 import { formatIdeaTitle } from "@/domain/idea";
@@ -16,7 +15,7 @@ import type { Photo } from "@/domain/photo";
 const MAX_STRIP_PHOTO_COUNT = 3;
 
 export function NextIdeaCard(props: IdeaItemProps): ReactNode {
-  const { idea, ideaCount } = props;
+  const { idea, isSortable } = props;
   const isLargeText = useIsLargeText();
   const title = formatIdeaTitle(idea);
   const summary = formatIdeaSummary(idea);
@@ -30,7 +29,7 @@ export function NextIdeaCard(props: IdeaItemProps): ReactNode {
           className={mergeClassNames(
             "justify-center py-3 pr-14 pl-3.5",
             isLargeText ? "min-h-26" : "min-h-16",
-            !isLargeText && ideaCount > 1 && "pr-24",
+            !isLargeText && isSortable && "pr-24",
           )}
         >
           <Text variant="heading">{title}</Text>
@@ -66,7 +65,6 @@ export function NextIdeaCard(props: IdeaItemProps): ReactNode {
           />
         </ButtonRow>
       </View>
-      <DragOutline />
     </Card>
   );
 }

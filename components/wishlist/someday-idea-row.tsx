@@ -5,7 +5,6 @@ import { Separator } from "@/components/ui/list-group";
 import { PhotoImage } from "@/components/ui/photo-image";
 import { Text } from "@/components/ui/text";
 import { mergeClassNames, useIsLargeText } from "@/components/ui/theme";
-import { DragOutline } from "@/components/wishlist/drag-outline";
 import { formatIdeaSummary, IdeaButton, type IdeaItemProps } from "@/components/wishlist/idea-button";
 import { IdeaControls } from "@/components/wishlist/idea-controls";
 import { formatIdeaTitle } from "@/domain/idea";
@@ -46,7 +45,6 @@ export function SomedayIdeaRow(props: IdeaItemProps): ReactNode {
         </IdeaButton>
         <IdeaControls {...props} />
       </View>
-      <DragOutline />
     </View>
   );
 }

@@ -12,7 +12,7 @@ function buildIdeas(count) {
 }
 
 function getVisibleTitles() {
-  return screen.getAllByText(/^Idea \d+$/).map((element) => element.children.join(""));
+  return screen.getAllByText(/^Idea \d+$/).map((element) => element.children[0]);
 }
 
 async function performAction(name, actionName) {
@@ -104,6 +104,19 @@ describe("Wishlist", () => {
     expect(getVisibleTitles()).toHaveLength(20);
     await pressControl("Show more Someday ideas");
     expect(getVisibleTitles()).toHaveLength(21);
+  });
+
+  test("a long wishlist can be searched, also beyond the first page", async () => {
+    await renderWishlist([...buildIdeas(20), buildIdea({ title: "Idea 21", tagNames: ["Soirée"] })]);
+    await enterText("Search ideas", "soiree");
+    expect(getVisibleTitles()).toEqual(["Idea 21"]);
+  });
+
+  test("a search without matches offers all ideas again", async () => {
+    await renderWishlist(buildIdeas(21));
+    await enterText("Search ideas", "tartan");
+    await pressControl("Show all ideas");
+    expect(getVisibleTitles()).toHaveLength(20);
   });
 
   test("Show at salon opens Salon View", async () => {
