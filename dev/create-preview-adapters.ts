@@ -29,7 +29,7 @@ async function openPreviewConnection(): Promise<SqlConnection> {
 export async function createPreviewAdapters(): Promise<PreviewAdapters> {
   const parameters = getPreviewParameters();
   const clock = createPreviewClock(parameters.currentDate);
-  const photoStorage = await openIndexedDbPhotoStorage({ clock, isDiskFull: parameters.diskState === "full" });
+  const photoStorage = await openIndexedDbPhotoStorage(clock);
   return {
     database: createDatabase(openPreviewConnection),
     photoStorage,

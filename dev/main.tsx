@@ -9,11 +9,13 @@ import canvasKitUrl from "canvaskit-wasm/bin/full/canvaskit.wasm";
 import { registerRootComponent } from "expo";
 import { getPendingDataset, setPendingDataset } from "@/dev/pending-dataset";
 import { applyPhoneMetrics } from "@/dev/phone-metrics";
-import { consumeQueryParameters, getPreviewParameters } from "@/dev/preview-parameters";
+import { consumeQueryParameters } from "@/dev/preview-parameters";
+import { showSplashImage } from "@/dev/show-splash-image";
 
 async function startPreview(): Promise<void> {
   const requestedDataset = consumeQueryParameters();
-  applyPhoneMetrics(getPreviewParameters().fontScale);
+  applyPhoneMetrics();
+  showSplashImage();
   if (requestedDataset) {
     await setPendingDataset(requestedDataset);
   }

@@ -17,9 +17,14 @@ const parametersSchema = z.object({
   launchSource: z.enum(["icon", "notification"]).default("icon"),
   diskState: z.enum(["available", "full"]).default("available"),
   networkState: z.enum(["online", "offline"]).default("online"),
+  launchState: z.enum(["normal", "stalled", "failing", "crashing"]).default("normal"),
+  databaseState: z.enum(["normal", "stalled", "failing"]).default("normal"),
+  photoStorageState: z.enum(["normal", "stalled", "failing"]).default("normal"),
 });
 
-const querySchema = parametersSchema.extend({ dataset: z.enum(["empty", "demo", "large"]).optional() });
+const querySchema = parametersSchema.extend({
+  dataset: z.enum(["empty", "sparse", "demo", "extreme", "large"]).optional(),
+});
 
 export type PreviewParameters = z.output<typeof parametersSchema>;
 export type PreviewQuery = Partial<z.output<typeof querySchema>>;
@@ -32,6 +37,10 @@ export function getPreviewParameters(): PreviewParameters {
 
 export function updatePreviewParameters(changes: Partial<PreviewParameters>): void {
   sessionStorage.setItem(STORAGE_KEY, JSON.stringify({ ...getPreviewParameters(), ...changes }));
+}
+
+export function resetPreviewParameters(): void {
+  sessionStorage.removeItem(STORAGE_KEY);
 }
 
 /**

@@ -2,6 +2,7 @@ import memoize from "lodash-es/memoize";
 import type { ComponentType, ReactNode } from "react";
 import { type EdgeInsets, SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { appRoutes, type RouteContext } from "@/components/app/app-root";
+import { getPreviewParameters } from "@/dev/preview-parameters";
 
 interface RouteModule {
   default: ComponentType;
@@ -14,6 +15,14 @@ const INSETS_BY_LAYOUT: Record<string, EdgeInsets> = {
   "./(tabs)/_layout.tsx": { top: 54, right: 0, bottom: 96, left: 0 },
 };
 
+/** Throws during rendering when `launchState` is "crashing". */
+function CrashTrigger(): ReactNode {
+  if (getPreviewParameters().launchState === "crashing") {
+    throw new Error("Render error: launchState is crashing");
+  }
+  return null;
+}
+
 function loadRoute(path: string): RouteModule {
   const routeModule = appRoutes<RouteModule>(path);
   const insets = INSETS_BY_LAYOUT[path];
@@ -25,6 +34,7 @@ function loadRoute(path: string): RouteModule {
     ...routeModule,
     default: (): ReactNode => (
       <SafeAreaInsetsContext value={insets}>
+        <CrashTrigger />
         <Layout />
       </SafeAreaInsetsContext>
     ),

@@ -21,6 +21,11 @@ function closeAlert(alert: PendingAlert, isConfirmed: boolean): void {
   alert.resolve(isConfirmed);
 }
 
+/** Removes the pending alerts without settling their requests. */
+export function dismissAlerts(): void {
+  useAlertQueue.setState({ alerts: [] });
+}
+
 /** Shows the requests of `alertDialogs`, one at a time. */
 export function AlertHost(): ReactNode {
   const alert = useAlertQueue(({ alerts }) => alerts[0]);

@@ -2,6 +2,7 @@ import { clear, createStore, delMany, entries, get, set } from "idb-keyval";
 import memoize from "lodash-es/memoize";
 import type { Adapters } from "@/adapters/adapters";
 import type { PhotoStorage } from "@/adapters/photo-storage";
+import { getPreviewParameters } from "@/dev/preview-parameters";
 import { encodeJpeg } from "@/dev/stand-ins/encode-jpeg";
 
 const INDEX_KEY = "photo-index";
@@ -15,11 +16,6 @@ type FileIndex = Map<string, { blobId: string; modifiedAt: number }>;
 export interface IndexedDbPhotoStorage extends PhotoStorage {
   /** Deletes every file, runs `seedFiles` with unlimited disk space, and persists the index once at the end. */
   replaceFiles(seedFiles: () => Promise<void>): Promise<void>;
-}
-
-interface StorageOptions {
-  clock: Adapters["clock"];
-  isDiskFull: boolean;
 }
 
 const blobStore = createStore("photo-blobs", "blobs");
@@ -36,13 +32,13 @@ async function loadBlobs(index: FileIndex): Promise<Map<string, Blob>> {
   return blobs;
 }
 
-export async function openIndexedDbPhotoStorage({ clock, isDiskFull }: StorageOptions): Promise<IndexedDbPhotoStorage> {
+export async function openIndexedDbPhotoStorage(clock: Adapters["clock"]): Promise<IndexedDbPhotoStorage> {
   const index: FileIndex = (await get<FileIndex>(INDEX_KEY)) ?? new Map();
   const blobs = await loadBlobs(index);
   let isSeeding = false;
 
   function getAvailableBytes(): number {
-    return isDiskFull && !isSeeding ? 0 : AVAILABLE_BYTES;
+    return !isSeeding && getPreviewParameters().diskState === "full" ? 0 : AVAILABLE_BYTES;
   }
 
   function getFile(fileName: string): { blobId: string; blob: Blob } {

@@ -6,6 +6,7 @@
   --system-fill: rgb(120 112 116 / 0.14);
   --system-outline: rgb(0 0 0 / 0.08);
   --system-desktop: #dedadc;
+  --splash-image: var(--light-splash-image, none);
 }
 
 @media (prefers-color-scheme: dark) {
@@ -14,6 +15,7 @@
     --system-fill: rgb(255 255 255 / 0.1);
     --system-outline: rgb(255 255 255 / 0.14);
     --system-desktop: #232123;
+    --splash-image: var(--dark-splash-image, none);
   }
 }
 
@@ -44,7 +46,7 @@ html > body {
   margin: auto;
   contain: strict;
   overflow: clip;
-  background: var(--color-background);
+  background: var(--splash-image) center / 200px no-repeat var(--color-background);
 }
 
 @media (min-width: 500px) {
@@ -59,12 +61,13 @@ html > body {
   }
 }
 
-/* Replaces the splash screen while the bundle loads and the dataset is seeded. */
+/* Shows below the splash image while the bundle loads and the dataset is seeded. */
 body:not([data-preview-state]) #root::before {
   content: "";
   width: 28px;
   height: 28px;
   margin: auto;
+  translate: 0 140px;
   border: 3px solid var(--system-fill);
   border-top-color: var(--color-primary);
   border-radius: 50%;
@@ -83,4 +86,9 @@ body:not([data-preview-state]) #root::before {
   font: 16px/1.4 var(--system-font);
   overflow-wrap: anywhere;
   white-space: pre-wrap;
+}
+
+/* A flex item does not shrink by default on a phone. */
+svg {
+  flex-shrink: 0;
 }

@@ -83,9 +83,10 @@ test.describe("query parameters", () => {
     });
   });
 
-  test("fontScale enlarges text", async ({ page }) => {
+  test("fontScale enlarges text, up to its maxFontSizeMultiplier", async ({ page }) => {
     await openPreview(page, "/", { dataset: "empty", fontScale: 2 });
-    await expect(page.getByRole("heading", { name: "Journal", exact: true })).toHaveCSS("font-size", "68px");
+    await expect(page.getByText(/^Keep every set/)).toHaveCSS("font-size", "32px");
+    await expect(page.getByRole("heading", { name: "Journal", exact: true })).toHaveCSS("font-size", "44.2px");
   });
 
   test("diskState=full rejects a write", async ({ page }) => {
