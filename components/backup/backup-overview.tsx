@@ -56,7 +56,7 @@ export function BackupOverview({ pendingOperation, onStart }: BackupOverviewProp
       <QueryContent query={counts}>
         {(data) => (
           <>
-            <StatusCard counts={data} />
+            <StatusCard counts={data} isJournalEmpty={isJournalEmpty} />
             <BackupFacts />
           </>
         )}
@@ -65,13 +65,19 @@ export function BackupOverview({ pendingOperation, onStart }: BackupOverviewProp
   );
 }
 
-function StatusCard({ counts }: { counts: BackupCounts }): ReactNode {
+function getStatusTitle(lastBackupAt: string | null, isJournalEmpty: boolean): string {
+  if (lastBackupAt !== null) {
+    return formatDisplayDate(formatCalendarDate(new Date(lastBackupAt)), "long");
+  }
+  return isJournalEmpty ? "Have a backup?" : "No backup yet";
+}
+
+function StatusCard({ counts, isJournalEmpty }: { counts: BackupCounts; isJournalEmpty: boolean }): ReactNode {
   const { lastBackupAt } = useSettings();
-  const countText = formatBackupCounts(counts);
   return (
     <Card className="items-center gap-1 px-5 py-6">
       <View className="mb-2 size-14 items-center justify-center rounded-full bg-primary-tint">
-        <Icon name={lastBackupAt ? "check" : "backup"} size={28} color="primary" />
+        <Icon name={isJournalEmpty ? "restore" : "backup"} size={28} color="primary" />
       </View>
       {lastBackupAt !== null && (
         <Text variant="label" color="muted">
@@ -79,12 +85,12 @@ function StatusCard({ counts }: { counts: BackupCounts }): ReactNode {
         </Text>
       )}
       <Text role="heading" variant="title" className="text-center">
-        {lastBackupAt ? formatDisplayDate(formatCalendarDate(new Date(lastBackupAt)), "long") : "No backup yet"}
+        {getStatusTitle(lastBackupAt, isJournalEmpty)}
       </Text>
       <Text variant="subhead" color="muted" className="text-center">
-        {countText
-          ? `Your journal has ${countText}. A backup keeps it all in one file, for a new or lost phone.`
-          : "Your journal is empty. If you saved a backup before, choose that file to bring everything back."}
+        {isJournalEmpty
+          ? "Your journal is empty. Choose a backup file to bring everything back."
+          : `Keep your ${formatBackupCounts(counts)} in one file, in case you lose or change your phone.`}
       </Text>
     </Card>
   );
@@ -97,13 +103,9 @@ function BackupFacts(): ReactNode {
         <ListRow
           icon="folder"
           title="You choose the folder"
-          subtitle="Topcoat sends the file nowhere. It goes wherever that folder is kept, such as a cloud drive."
+          subtitle="Topcoat sends the file nowhere. It goes wherever that folder is kept, even the cloud."
         />
-        <ListRow
-          icon="lock"
-          title="The file isn’t encrypted"
-          subtitle="Anyone who has it can see your photos and notes."
-        />
+        <ListRow icon="lock" title="The file isn’t encrypted" subtitle="Anyone who has it can see your journal." />
         <ListRow icon="clock" title="Never automatic" subtitle="Save a new backup now and then." />
         <ListRow
           icon="restore"

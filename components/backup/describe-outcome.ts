@@ -81,7 +81,7 @@ function describeRestoredBackup(backup: RestoredBackup): OutcomeDescription {
       backup.existingCount > 0 && {
         icon: "check-circle",
         title: `${formatCount(backup.existingCount, "entry", "entries")} already here`,
-        subtitle: "Kept as on this phone, with any changes you made.",
+        subtitle: "Kept as they are on this phone.",
       },
     ],
   };
