@@ -28,6 +28,20 @@ export function getCaptureDate({ creationTime }: LibraryAsset, currentDate: stri
   return date <= currentDate ? date : null;
 }
 
+/** Returns the capture time as an ISO 8601 instant, or null when it is missing or zero. */
+export function getCaptureTime({ creationTime }: LibraryAsset): string | null {
+  return creationTime ? new Date(creationTime).toISOString() : null;
+}
+
+/** Android numbers its assets, so after a restore to another phone the id alone can match an unrelated photo. */
+export function buildAssetKey(assetId: string, captureTime: string | null): string {
+  return `${assetId} ${captureTime}`;
+}
+
+export function getAssetKey(asset: LibraryAsset): string {
+  return buildAssetKey(asset.id, getCaptureTime(asset));
+}
+
 export function getAssetMonth({ creationTime }: LibraryAsset): string {
   if (!creationTime) {
     return UNDATED_MONTH;

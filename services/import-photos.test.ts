@@ -1,7 +1,8 @@
 import { countAssets } from "@/domain/import-plan";
 import { type ImportJob, importPhotos, type ImportProgress } from "@/services/import-photos";
 import { ASSET_TIMEOUT_MILLISECONDS } from "@/services/store-asset";
-import { buildAsset, buildImportJob, listStoredRecords, seedLibrary } from "@/test/support/library";
+import { readRecords } from "@/test/support/drafts";
+import { buildAsset, buildImportJob, seedLibrary } from "@/test/support/library";
 import { createTestAdapters, type TestAdapters } from "@/test/support/test-adapters";
 
 let adapters: TestAdapters;
@@ -33,7 +34,7 @@ test("a photo becomes a record with its capture date and no invented value", asy
 
   await runJob(buildImportJob(adapters, [asset]));
 
-  expect(await listStoredRecords(adapters)).toMatchObject([
+  expect(await readRecords(adapters)).toMatchObject([
     {
       date: "2023-05-06",
       imported: true,
@@ -52,11 +53,7 @@ test("undated and future photos are dated today and counted", async () => {
   const job = await runJob(buildImportJob(adapters, assets));
 
   expect(job).toMatchObject({ importedCount: 3, undatedCount: 2 });
-  expect((await listStoredRecords(adapters)).map(({ date }) => date)).toEqual([
-    "2023-05-06",
-    "2025-03-10",
-    "2025-03-10",
-  ]);
+  expect((await readRecords(adapters)).map(({ date }) => date)).toEqual(["2023-05-06", "2025-03-10", "2025-03-10"]);
 });
 
 test("the reminder time counts calendar days from the start, and is the same for every record", async () => {
@@ -66,10 +63,7 @@ test("the reminder time counts calendar days from the start, and is the same for
   await runJob(job, { onProgress: ({ index }) => adapters.clock.setCurrentTime(new Date(2025, 2, 1, 13 + index)) });
 
   const expectedTime = new Date("2025-03-15T12:00").toISOString();
-  expect((await listStoredRecords(adapters)).map((record) => record.ratingReminderAt)).toEqual([
-    expectedTime,
-    expectedTime,
-  ]);
+  expect((await readRecords(adapters)).map((record) => record.ratingReminderAt)).toEqual([expectedTime, expectedTime]);
 });
 
 test("progress counts photos, also when they are combined", async () => {
@@ -88,7 +82,16 @@ test("a photo that is already in the journal is not imported again", async () =>
   const job = await runJob(buildImportJob(adapters, assets));
 
   expect(job.importedCount).toBe(0);
-  expect(await listStoredRecords(adapters)).toHaveLength(1);
+  expect(await readRecords(adapters)).toHaveLength(1);
+});
+
+test("a different photo that has the id of an imported photo from another phone is imported", async () => {
+  const [asset] = seedLibrary(adapters, ["2023-05-06T10:00"]);
+  await runJob(buildImportJob(adapters, [asset]));
+
+  await runJob(buildImportJob(adapters, [{ ...asset, creationTime: new Date("2024-08-01T10:00").getTime() }]));
+
+  expect(await readRecords(adapters)).toMatchObject([{ date: "2024-08-01" }, { date: "2023-05-06" }]);
 });
 
 test("an unreadable photo fails by itself", async () => {
@@ -109,7 +112,7 @@ test("a retried photo joins the combined record of its day", async () => {
   const job = await runJob(firstAttempt);
 
   expect(job).toMatchObject({ importedCount: 2, failedGroups: [], recordIds: firstAttempt.recordIds });
-  expect(await listStoredRecords(adapters)).toMatchObject([{ photos: assets.map(({ id }) => ({ assetId: id })) }]);
+  expect(await readRecords(adapters)).toMatchObject([{ photos: assets.map(({ id }) => ({ assetId: id })) }]);
 });
 
 test("low disk space stops the import and keeps the finished records", async () => {
@@ -120,7 +123,7 @@ test("low disk space stops the import and keeps the finished records", async () 
   });
 
   expect([job.stopReason, countAssets(job.pendingGroups)]).toEqual(["low-disk", 2]);
-  expect(await listStoredRecords(adapters)).toMatchObject([{ date: "2023-05-06" }]);
+  expect(await readRecords(adapters)).toMatchObject([{ date: "2023-05-06" }]);
 });
 
 test("a photo that times out fails, and the next one is imported", async () => {
@@ -141,7 +144,7 @@ test("a photo that finishes after its timeout leaves no file and no record", asy
 
   expect(jest.spyOn(adapters.photoStorage, "encodeImage")).toHaveBeenCalledTimes(2);
   expect(adapters.photoStorage.getFileNames()).toEqual([]);
-  expect(await listStoredRecords(adapters)).toEqual([]);
+  expect(await readRecords(adapters)).toEqual([]);
 });
 
 test("canceling does not wait for the photo in progress", async () => {

@@ -1,5 +1,5 @@
 import type { Adapters } from "@/adapters/adapters";
-import type { LibraryAsset } from "@/domain/library-asset";
+import { getCaptureTime, type LibraryAsset } from "@/domain/library-asset";
 import type { Photo } from "@/domain/photo";
 import { deletePhotoFiles } from "@/services/photo-cleanup";
 import { storePhoto } from "@/services/store-photo";
@@ -32,8 +32,7 @@ export function storeAsset(
       reject(new Error(`Storing asset ${asset.id} was aborted or exceeded ${ASSET_TIMEOUT_MILLISECONDS} ms`));
     }
 
-    const takenAt = asset.creationTime ? new Date(asset.creationTime).toISOString() : null;
-    storePhoto(adapters, { uri: asset.uri, role: "finished", takenAt, assetId: asset.id })
+    storePhoto(adapters, { uri: asset.uri, role: "finished", takenAt: getCaptureTime(asset), assetId: asset.id })
       .finally(removeListeners)
       .then((photo) => (isAbandoned ? deletePhotoFiles(adapters, [photo.fileName]) : resolve(photo)), reject);
   });

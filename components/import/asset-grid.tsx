@@ -10,8 +10,8 @@ import { LoadFailure } from "@/components/ui/query-content";
 import { SCREEN_MARGIN } from "@/components/ui/screen";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useIsLargeText } from "@/components/ui/theme";
-import { listImportedAssetIds } from "@/db/imported-assets";
-import type { AssetSection, LibraryAsset } from "@/domain/library-asset";
+import { listImportedAssetKeys } from "@/db/imported-assets";
+import { getAssetKey, type AssetSection, type LibraryAsset } from "@/domain/library-asset";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { type LibraryAssets, useLibraryAssets } from "@/hooks/use-library-assets";
 import { type AssetList, isMonthComplete } from "@/services/asset-pager";
@@ -30,7 +30,7 @@ type GridItem =
 /** The library's photos of `year`, or of all years, by month. Give it a new `key` when `year` changes. */
 export function AssetGrid({ year, header }: { year: number | null; header: ReactElement | null }): ReactNode {
   const assets = useLibraryAssets(year);
-  const importedIds = useDatabaseQuery(listImportedAssetIds);
+  const importedKeys = useDatabaseQuery(listImportedAssetKeys);
   const list = assets.data;
 
   useEffect(() => {
@@ -40,11 +40,11 @@ export function AssetGrid({ year, header }: { year: number | null; header: React
     }
   }, [year, list]);
 
-  if (list && importedIds.data && list.sections.length > 0) {
-    return <LoadedGrid list={list} importedIds={new Set(importedIds.data)} assets={assets} header={header} />;
+  if (list && importedKeys.data && list.sections.length > 0) {
+    return <LoadedGrid list={list} importedKeys={new Set(importedKeys.data)} assets={assets} header={header} />;
   }
-  const failedQuery = [importedIds, assets].find((query) => query.hasFailed);
-  if (!failedQuery && !(list && importedIds.data)) {
+  const failedQuery = [importedKeys, assets].find((query) => query.hasFailed);
+  if (!failedQuery && !(list && importedKeys.data)) {
     return <GridSkeleton />;
   }
   return (
@@ -65,12 +65,12 @@ export function AssetGrid({ year, header }: { year: number | null; header: React
 
 interface LoadedGridProps {
   list: AssetList;
-  importedIds: ReadonlySet<string>;
+  importedKeys: ReadonlySet<string>;
   assets: LibraryAssets;
   header: ReactElement | null;
 }
 
-function LoadedGrid({ list, importedIds, assets, header }: LoadedGridProps): ReactNode {
+function LoadedGrid({ list, importedKeys, assets, header }: LoadedGridProps): ReactNode {
   const { hasFailed, retry, loadMonth, loadNextPage } = assets;
   const items = list.sections.flatMap(buildGridItems);
   const headerIndexes = range(items.length).filter((index) => items[index]?.type === "header");
@@ -80,7 +80,9 @@ function LoadedGrid({ list, importedIds, assets, header }: LoadedGridProps): Rea
     if (item.type === "header") {
       const { section } = item;
       const isComplete = isMonthComplete(list, section.month);
-      return <MonthHeader section={section} isComplete={isComplete} importedIds={importedIds} loadMonth={loadMonth} />;
+      return (
+        <MonthHeader section={section} isComplete={isComplete} importedKeys={importedKeys} loadMonth={loadMonth} />
+      );
     }
     return (
       <View className="flex-row gap-0.5 pb-0.5">
@@ -88,7 +90,7 @@ function LoadedGrid({ list, importedIds, assets, header }: LoadedGridProps): Rea
           const asset = item.assets[index];
           return (
             <View key={index} className="aspect-square flex-1">
-              {asset && <AssetCell asset={asset} isImported={importedIds.has(asset.id)} />}
+              {asset && <AssetCell asset={asset} isImported={importedKeys.has(getAssetKey(asset))} />}
             </View>
           );
         })}

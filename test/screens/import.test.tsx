@@ -1,10 +1,12 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { router } from "expo-router";
+import { getCaptureTime } from "@/domain/library-asset";
 import { emitAppStateChange } from "@/test/support/app-state";
 import { buildPhoto, buildRecord } from "@/test/support/builders";
+import { readRecords } from "@/test/support/drafts";
 import { importVisiblePhotos, pressButton } from "@/test/support/import-screen";
-import { buildAsset, listCaptureTimes, listStoredRecords, seedLibrary } from "@/test/support/library";
+import { buildAsset, listCaptureTimes, seedLibrary } from "@/test/support/library";
 import { advanceTimers, renderApp } from "@/test/support/render-app";
 import { seedRecords } from "@/test/support/seed";
 import { createTestAdapters, type TestAdapters } from "@/test/support/test-adapters";
@@ -64,7 +66,9 @@ describe("access", () => {
 describe("selection", () => {
   test("a photo in the journal is marked, and Select all leaves it out", async () => {
     const [asset] = seedLibrary(adapters, TWO_DAYS);
-    await seedRecords(adapters, [buildRecord({ photos: [buildPhoto({ assetId: asset!.id })] })]);
+    await seedRecords(adapters, [
+      buildRecord({ photos: [buildPhoto({ assetId: asset!.id, takenAt: getCaptureTime(asset!) })] }),
+    ]);
     await openImport();
 
     await pressButton("Select all, May 2023");
@@ -137,7 +141,7 @@ describe("selection", () => {
     await userEvent.press(screen.getByRole("checkbox", COMBINE_OPTION));
     await pressButton("Import 3 photos");
 
-    expect((await listStoredRecords(adapters)).map((record) => record.photos.length)).toEqual([3]);
+    expect((await readRecords(adapters)).map((record) => record.photos.length)).toEqual([3]);
   });
 });
 
