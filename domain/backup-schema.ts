@@ -8,16 +8,8 @@ import {
   listJournalPhotos,
   type ManifestEntry,
 } from "@/domain/backup-format";
-import {
-  createNameSchema,
-  createPhotosSchema,
-  notesSchema,
-  salonNameSchema,
-  tagNameSchema,
-  tagNamesSchema,
-} from "@/domain/field-schemas";
-import { type Idea, IDEA_PINS } from "@/domain/idea";
-import { LIMITS } from "@/domain/limits";
+import { salonNameSchema, tagNameSchema } from "@/domain/field-schemas";
+import { type Idea, ideaFieldsSchema } from "@/domain/idea";
 import { getFullSizeFileName } from "@/domain/photo";
 import type { ManicureRecord } from "@/domain/record";
 import { recordFieldsSchema } from "@/domain/record-schema";
@@ -62,12 +54,8 @@ export const recordPageSchema: z.ZodType<ManicureRecord[]> = z.array(
 export const ideaPageSchema: z.ZodType<Idea[]> = z.array(
   z
     .object({
+      ...ideaFieldsSchema.shape,
       id: idSchema,
-      title: createNameSchema("A title"),
-      notes: notesSchema,
-      pin: z.enum(IDEA_PINS),
-      tagNames: tagNamesSchema,
-      photos: createPhotosSchema(LIMITS.photosPerIdea),
       status: z.enum(["open", "done"]),
       sortIndex: z.int(),
       recordId: idSchema.nullable(),

@@ -48,3 +48,8 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 export function formatDisplayDate(date: string, style: keyof typeof DISPLAY_PATTERNS): string {
   return format(parseCalendarDate(date), DISPLAY_PATTERNS[style]);
 }
+
+/** Formats the local calendar date of the ISO 8601 `instant`. */
+export function formatInstantAsDate(instant: string, style: keyof typeof DISPLAY_PATTERNS): string {
+  return format(new Date(instant), DISPLAY_PATTERNS[style]);
+}

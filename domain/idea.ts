@@ -27,7 +27,7 @@ export interface Idea extends IdeaFields {
   createdAt: string;
 }
 
-export const ideaFieldsSchema: z.ZodType<IdeaFields> = z
+export const ideaFieldsSchema = z
   .object({
     title: createNameSchema("A title"),
     notes: notesSchema,

@@ -13,7 +13,7 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { countJournalItems } from "@/db/backup";
 import type { BackupCounts } from "@/domain/backup-format";
-import { formatCalendarDate, formatDisplayDate } from "@/domain/calendar-date";
+import { formatInstantAsDate } from "@/domain/calendar-date";
 import type { BackupOperation } from "@/hooks/use-backup";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useSettings } from "@/hooks/use-settings";
@@ -67,7 +67,7 @@ export function BackupOverview({ pendingOperation, onStart }: BackupOverviewProp
 
 function getStatusTitle(lastBackupAt: string | null, isJournalEmpty: boolean): string {
   if (lastBackupAt !== null) {
-    return formatDisplayDate(formatCalendarDate(new Date(lastBackupAt)), "long");
+    return formatInstantAsDate(lastBackupAt, "long");
   }
   return isJournalEmpty ? "Have a backup?" : "No backup yet";
 }

@@ -1,6 +1,6 @@
 import { formatBackupCounts } from "@/components/backup/format-counts";
 import type { IconName } from "@/components/ui/icon-names";
-import { formatCalendarDate, formatDisplayDate } from "@/domain/calendar-date";
+import { formatInstantAsDate } from "@/domain/calendar-date";
 import { getUserMessage } from "@/domain/errors";
 import { formatCount } from "@/domain/text";
 import type { BackupOutcome } from "@/hooks/use-backup";
@@ -75,7 +75,7 @@ function describeRestoredBackup(backup: RestoredBackup): OutcomeDescription {
       },
       {
         icon: "calendar",
-        title: `Saved ${formatDisplayDate(formatCalendarDate(new Date(backup.createdAt)), "long")}`,
+        title: `Saved ${formatInstantAsDate(backup.createdAt, "long")}`,
         subtitle: backup.settings ? "Your settings came back too." : "Your settings stay as they were.",
       },
       backup.existingCount > 0 && {

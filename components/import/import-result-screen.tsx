@@ -11,7 +11,7 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { closeScreen } from "@/components/ui/navigation";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { formatCalendarDate, formatDisplayDate } from "@/domain/calendar-date";
+import { formatInstantAsDate } from "@/domain/calendar-date";
 import { LowDiskSpaceError } from "@/domain/errors";
 import { countAssets } from "@/domain/import-plan";
 import { formatCount } from "@/domain/text";
@@ -23,7 +23,7 @@ export function ImportResultScreen({ job, onResume }: { job: ImportJob; onResume
   const failedCount = countAssets(job.failedGroups);
   const pendingCount = countAssets(job.pendingGroups);
   const isComplete = failedCount + pendingCount === 0;
-  const reminderDate = formatDisplayDate(formatCalendarDate(new Date(job.fireAt)), "short");
+  const reminderDate = formatInstantAsDate(job.fireAt, "short");
 
   useEffect(() => playHaptic(isComplete ? "success" : "error"), [isComplete]);
 

@@ -4,7 +4,7 @@ import { RowIcon } from "@/components/settings/row-icon";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
-import { formatCalendarDate, formatDisplayDate } from "@/domain/calendar-date";
+import { formatInstantAsDate } from "@/domain/calendar-date";
 import { useSettings } from "@/hooks/use-settings";
 
 function openBackup(): void {
@@ -13,7 +13,7 @@ function openBackup(): void {
 
 export function BackupSection(): ReactNode {
   const { lastBackupAt } = useSettings();
-  const backupDate = lastBackupAt && formatDisplayDate(formatCalendarDate(new Date(lastBackupAt)), "medium");
+  const backupDate = lastBackupAt && formatInstantAsDate(lastBackupAt, "medium");
   return (
     <Section title="Backup">
       <ListGroup>
