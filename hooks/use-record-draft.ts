@@ -17,7 +17,10 @@ export function useRecordDraft(target: EditorTarget): RecordDraftState {
   const isFocused = useIsFocused();
   const [result, setResult] = useState<{ id: string; isRestored: boolean } | "missing" | "failed" | null>(null);
   const opened = typeof result === "object" ? result : null;
-  const draft = useRecordDraftStore((state) => (state.draft?.initialRecord.id === opened?.id ? state.draft : null));
+  const openedId = opened?.id;
+  const storedDraft = useRecordDraftStore((state) => state.draft);
+  const isOwnDraft = storedDraft?.initialRecord.id === openedId;
+  const draft = isOwnDraft ? storedDraft : null;
 
   // A second editor, as after a double tap, takes over the store. This one opens again when it regains the focus.
   const needsOpening = isFocused && draft === null && typeof result !== "string";
@@ -43,7 +46,6 @@ export function useRecordDraft(target: EditorTarget): RecordDraftState {
     };
   }, [needsOpening]);
 
-  const openedId = opened?.id;
   useEffect(
     () => () =>
       useRecordDraftStore.setState((state) => (state.draft?.initialRecord.id === openedId ? { draft: null } : state)),

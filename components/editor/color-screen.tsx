@@ -13,7 +13,7 @@ export type ColorScreenProps = Partial<Record<"colorId" | "hand" | "finger", str
 export function ColorScreen({ colorId, hand, finger }: ColorScreenProps): ReactNode {
   const { generateId } = useAdapters();
   // The form works on the fields as it opened them, so it does not change while it animates away.
-  const [initialFields] = useState(useRecordDraftStore.getState().draft?.fields);
+  const [initialFields] = useState(useRecordDraftStore((state) => state.draft?.fields));
   const [id] = useState(colorId ?? generateId());
   if (initialFields === undefined) {
     return <Redirect href="/" />;
