@@ -92,7 +92,7 @@ test("formatted price text parses back to the same amount", () => {
 });
 
 test("any text gives null, a non-negative integer or a UserError", () => {
-  const unit = fc.constantFrom(..."0159.,' -$€kr");
+  const unit = fc.constantFrom(..."0159.,' -$€kr".split(""));
   fc.assert(
     fc.property(fc.string({ unit }), (text) => {
       let result;
