@@ -21,8 +21,10 @@ export type ColorToken =
 
 const LARGE_FONT_SCALE = 1.35;
 
-const mergeTailwindClasses = extendTailwindMerge({
+const mergeTailwindClasses = extendTailwindMerge<"border-curve">({
   extend: {
+    // Without its own group, this class counts as a border color, and one of the two is removed.
+    classGroups: { "border-curve": ["border-continuous"] },
     theme: { text: ["display", "title", "heading", "body", "callout", "subhead", "footnote", "label", "caption"] },
   },
 });
