@@ -11,13 +11,13 @@ export function EmptyJournal(): ReactNode {
       title="No manicures yet"
       message="Keep every set, shade and accent nail. It all stays on this phone."
     >
-      <Button label="Add a manicure" icon="add" onPress={() => router.push("/editor")} />
-      <Button label="Import from photos" icon="photos" variant="secondary" onPress={() => router.push("/import")} />
+      <Button label="Add a manicure" icon="add" onPress={() => router.navigate("/editor")} />
+      <Button label="Import from photos" icon="photos" variant="secondary" onPress={() => router.navigate("/import")} />
       <Button
         label="Restore from a backup"
         variant="plain"
         size="small"
-        onPress={() => router.push("/settings/backup")}
+        onPress={() => router.navigate("/settings/backup")}
       />
     </EmptyState>
   );

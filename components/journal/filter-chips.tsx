@@ -29,7 +29,7 @@ export function FilterChips({ filter, tags, onChange }: FilterChipsProps): React
         isSelected={isFavorite}
         onPress={() => onChange({ isFavorite: !isFavorite })}
       />
-      <Chip label="Color" icon="palette" aria-label="Find by color" onPress={() => router.push("/find-by-color")} />
+      <Chip label="Color" icon="palette" aria-label="Find by color" onPress={() => router.navigate("/find-by-color")} />
       {SEASONS.map((season) => (
         <Chip
           key={season}

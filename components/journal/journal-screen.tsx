@@ -15,8 +15,8 @@ export function JournalScreen(): ReactNode {
   const query = useDatabaseQuery(getJournalOverview);
   const header = (
     <TabHeader title="Journal">
-      <IconButton icon="settings" aria-label="Settings" onPress={() => router.push("/settings")} />
-      <IconButton icon="add" variant="primary" aria-label="New manicure" onPress={() => router.push("/editor")} />
+      <IconButton icon="settings" aria-label="Settings" onPress={() => router.navigate("/settings")} />
+      <IconButton icon="add" variant="primary" aria-label="New manicure" onPress={() => router.navigate("/editor")} />
     </TabHeader>
   );
 

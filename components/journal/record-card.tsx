@@ -28,7 +28,7 @@ export function RecordCard({ record, hasRateBadge = false, dateStyle = "short" }
     <View>
       <Pressable
         aria-label={labelParts.filter(Boolean).join(", ")}
-        onPress={() => router.push({ pathname: "/record/[id]", params: { id } })}
+        onPress={() => router.navigate({ pathname: "/record/[id]", params: { id } })}
         className="overflow-hidden rounded-2xl border-continuous bg-card"
       >
         <RecordCover record={record} className="aspect-square w-full" />
@@ -55,7 +55,7 @@ export function RecordCard({ record, hasRateBadge = false, dateStyle = "short" }
       {hasRateBadge && (
         <Pressable
           aria-label={`Rate ${longDate}`}
-          onPress={() => router.push({ pathname: "/rate", params: { recordId: id } })}
+          onPress={() => router.navigate({ pathname: "/rate", params: { recordId: id } })}
           className="absolute top-0 left-0 min-h-11 p-2"
         >
           <View className="min-h-7 flex-row items-center gap-1 rounded-full bg-primary pr-3 pl-2">

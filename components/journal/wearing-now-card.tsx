@@ -37,7 +37,7 @@ export function WearingNowCard({ record, nextVisitDate }: WearingNowCardProps): 
     <Card className="flex-row items-center pr-3">
       <Pressable
         aria-label={`Wearing now, ${title}, ${subtitle}`}
-        onPress={() => router.push({ pathname: "/record/[id]", params: { id: record.id } })}
+        onPress={() => router.navigate({ pathname: "/record/[id]", params: { id: record.id } })}
         className="flex-1 flex-row items-center gap-3 p-2.5"
       >
         {!isLargeText && <RecordCover record={record} className="size-16 rounded-xl" />}
@@ -54,7 +54,7 @@ export function WearingNowCard({ record, nextVisitDate }: WearingNowCardProps): 
       <IconButton
         icon="expand"
         aria-label="Show at salon"
-        onPress={() => router.push({ pathname: "/salon-view", params: { recordId: record.id } })}
+        onPress={() => router.navigate({ pathname: "/salon-view", params: { recordId: record.id } })}
       />
     </Card>
   );

@@ -27,7 +27,7 @@ export function PolishSummary({ detail: { polish, companions } }: { detail: Poli
           icon="search"
           variant="secondary"
           size="small"
-          onPress={() => router.push({ pathname: "/find-by-color", params: { hex: polish.hex.slice(1) } })}
+          onPress={() => router.navigate({ pathname: "/find-by-color", params: { hex: polish.hex.slice(1) } })}
         />
       </ShadeCard>
       <StatTileRow>

@@ -26,7 +26,7 @@ export function PolishesScreen(): ReactNode {
               title="No polishes yet"
               message="Each color you add to a manicure shows up here, with how well it lasts."
             >
-              <Button label="Add a manicure" icon="add" onPress={() => router.push("/editor")} />
+              <Button label="Add a manicure" icon="add" onPress={() => router.navigate("/editor")} />
             </EmptyState>
           )}
         </QueryContent>
@@ -37,7 +37,7 @@ export function PolishesScreen(): ReactNode {
     <Screen
       header={
         <StackHeader title={TITLE}>
-          <IconButton icon="palette" aria-label="Find by color" onPress={() => router.push("/find-by-color")} />
+          <IconButton icon="palette" aria-label="Find by color" onPress={() => router.navigate("/find-by-color")} />
         </StackHeader>
       }
     >

@@ -20,7 +20,7 @@ export function RecordOrigin({ sourceRecord, idea }: Omit<RecordDetail, "record"
             title="Worn again from"
             subtitle={formatDisplayDate(sourceRecord.date, "long")}
             leading={<RecordCover record={sourceRecord} className="size-11 rounded-xl" />}
-            onPress={() => router.push({ pathname: "/record/[id]", params: { id: sourceRecord.id } })}
+            onPress={() => router.navigate({ pathname: "/record/[id]", params: { id: sourceRecord.id } })}
           />
         )}
         {idea && (
@@ -28,7 +28,7 @@ export function RecordOrigin({ sourceRecord, idea }: Omit<RecordDetail, "record"
             title="From your wishlist"
             subtitle={idea.title}
             icon="sparkles"
-            onPress={() => router.push({ pathname: "/idea-editor", params: { ideaId: idea.id } })}
+            onPress={() => router.navigate({ pathname: "/idea-editor", params: { ideaId: idea.id } })}
           />
         )}
       </ListGroup>

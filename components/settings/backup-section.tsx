@@ -8,7 +8,7 @@ import { formatInstantAsDate } from "@/domain/calendar-date";
 import { useSettings } from "@/hooks/use-settings";
 
 function openBackup(): void {
-  router.push("/settings/backup");
+  router.navigate("/settings/backup");
 }
 
 export function BackupSection(): ReactNode {

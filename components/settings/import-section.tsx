@@ -25,7 +25,7 @@ export function ImportSection(): ReactNode {
         <ListRow
           title="Import from photos"
           leading={<RowIcon name="photos" />}
-          onPress={() => router.push("/import")}
+          onPress={() => router.navigate("/import")}
         />
         <View>
           <ListRow

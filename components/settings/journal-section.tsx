@@ -57,7 +57,7 @@ function NamesRow({ table }: { table: NameTable }): ReactNode {
       title={title}
       value={nameCount === 0 ? "None yet" : nameCount?.toLocaleString("en-US")}
       leading={<RowIcon name={icon} />}
-      onPress={() => router.push(`/settings/${table}`)}
+      onPress={() => router.navigate(`/settings/${table}`)}
     />
   );
 }

@@ -27,7 +27,7 @@ export function NamesScreen({ table }: { table: NameTable }): ReactNode {
         <QueryContent query={query}>
           {() => (
             <EmptyState icon={icon} title={`No ${noun}s yet`} message={emptyMessage}>
-              <Button label="Add a manicure" icon="add" onPress={() => router.push("/editor")} />
+              <Button label="Add a manicure" icon="add" onPress={() => router.navigate("/editor")} />
             </EmptyState>
           )}
         </QueryContent>

@@ -12,7 +12,7 @@ export function CountTiles({ recordCount, polishCount, salonCount }: CountTilesP
   return (
     <StatTileRow>
       <CountTile count={recordCount} singular="Manicure" />
-      <CountTile count={polishCount} singular="Color" onPress={() => router.push("/polishes")} />
+      <CountTile count={polishCount} singular="Color" onPress={() => router.navigate("/polishes")} />
       <CountTile count={salonCount} singular="Salon" />
     </StatTileRow>
   );

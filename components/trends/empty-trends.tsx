@@ -17,8 +17,8 @@ export function EmptyTrends(): ReactNode {
       title="No trends yet"
       message="Add your first manicure to see your colors, your pace and your best sets."
     >
-      <Button label="Add a manicure" icon="add" onPress={() => router.push("/editor")} />
-      <Button label="Import from photos" icon="photos" variant="secondary" onPress={() => router.push("/import")} />
+      <Button label="Add a manicure" icon="add" onPress={() => router.navigate("/editor")} />
+      <Button label="Import from photos" icon="photos" variant="secondary" onPress={() => router.navigate("/import")} />
     </EmptyState>
   );
 }

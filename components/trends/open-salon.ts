@@ -1,5 +1,5 @@
 import { router } from "expo-router";
 
 export function openSalon(salonId: string): void {
-  router.push({ pathname: "/salon/[id]", params: { id: salonId } });
+  router.navigate({ pathname: "/salon/[id]", params: { id: salonId } });
 }

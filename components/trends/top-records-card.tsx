@@ -61,7 +61,7 @@ function RankedRecord({ rank, record, rating }: TopRecord & { rank: number }): R
   return (
     <Pressable
       aria-label={`Number ${rank}, ${formatDisplayDate(record.date, "long")}, ${formatCount(rating, "star")}`}
-      onPress={() => router.push({ pathname: "/record/[id]", params: { id: record.id } })}
+      onPress={() => router.navigate({ pathname: "/record/[id]", params: { id: record.id } })}
       className="items-center gap-1.5"
     >
       <RecordCover record={record} className="aspect-square w-full rounded-xl border-continuous" />
