@@ -22,6 +22,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: false,
+    // Required by the `statusBarStyle` screen option.
+    infoPlist: { UIViewControllerBasedStatusBarAppearance: true },
     config: { usesNonExemptEncryption: false },
     privacyManifests: { NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] },
   },
@@ -79,7 +81,8 @@ const config: ExpoConfig = {
     ],
     // With enforced contrast, Android keeps a light scrim behind its buttons on the always-dark screens.
     ["expo-navigation-bar", { enforceContrast: false }],
-    "expo-localization",
+    // The text is English, and a mirrored layout would put each nail's touch target over a different finger.
+    ["expo-localization", { supportsRTL: false }],
     "expo-status-bar",
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

@@ -1,4 +1,5 @@
 import "@/globals.css";
+import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -14,6 +15,8 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function RootLayout(): ReactNode {
   return (
     <GestureHandlerRootView>
+      {/* For a start-up failure, which has no navigator to set the style. */}
+      <StatusBar style="auto" />
       <KeyboardProvider>
         <StartupGate>
           <RootStack />

@@ -1,9 +1,9 @@
 import { NavigationBar } from "expo-navigation-bar";
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
-import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactNode, useEffect } from "react";
 import { useUniwind } from "uniwind";
+import { useThemeStatusBarStyle } from "@/components/ui/status-bar";
 import { useThemeColor } from "@/components/ui/theme";
 
 /** A route's group directory decides how it is presented. */
@@ -18,6 +18,7 @@ export function RootStack(): ReactNode {
   const baseTheme = useUniwind().theme === "dark" ? DarkTheme : DefaultTheme;
   const background = useThemeColor("background");
   const primary = useThemeColor("primary");
+  const themeStatusBarStyle = useThemeStatusBarStyle();
 
   useEffect(() => {
     void setBackgroundColorAsync(background);
@@ -25,9 +26,15 @@ export function RootStack(): ReactNode {
 
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background, primary } }}>
-      <StatusBar style="auto" />
       <NavigationBar style="auto" />
-      <Stack screenOptions={({ route }) => ({ headerShown: false, presentation: getPresentation(route.name) })} />
+      <Stack
+        screenOptions={({ route }) => {
+          const presentation = getPresentation(route.name);
+          // Every full-screen route is dark in both themes.
+          const statusBarStyle = presentation === "fullScreenModal" ? "light" : themeStatusBarStyle;
+          return { headerShown: false, presentation, statusBarStyle };
+        }}
+      />
     </ThemeProvider>
   );
 }

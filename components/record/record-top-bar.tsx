@@ -1,5 +1,3 @@
-import { useIsFocused } from "expo-router";
-import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
@@ -8,6 +6,7 @@ import { Fade } from "@/components/ui/fade";
 import { playHaptic } from "@/components/ui/haptics";
 import { IconButton } from "@/components/ui/icon-button";
 import { closeScreen } from "@/components/ui/navigation";
+import { useLightStatusBar } from "@/components/ui/status-bar";
 import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/theme";
 import { formatDisplayDate } from "@/domain/calendar-date";
@@ -28,7 +27,6 @@ interface RecordTopBarProps {
 /** Floats over the cover, and becomes an opaque header above the details. */
 export function RecordTopBar({ record, isOpaque, onToggleFavorite, onEdit }: RecordTopBarProps): ReactNode {
   const topInset = useSafeAreaInsets().top;
-  const isFocused = useIsFocused();
   const isLargeText = useIsLargeText();
   const isOverPhoto = !isOpaque && record.photos.length > 0;
   const variant = isOverPhoto ? "overlay" : "secondary";
@@ -36,10 +34,11 @@ export function RecordTopBar({ record, isOpaque, onToggleFavorite, onEdit }: Rec
     opacity: withTiming(isOpaque ? 1 : 0, { duration: FADE_DURATION_MS }),
   }));
 
+  useLightStatusBar(isOverPhoto);
+
   return (
     <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: topInset }}>
       {isOverPhoto && <Fade edge="top" color="scrim" opacity={0.75} className="inset-y-0" />}
-      {isOverPhoto && isFocused && <StatusBar style="light" />}
       <Animated.View pointerEvents={isOpaque ? "auto" : "none"} style={[StyleSheet.absoluteFill, backgroundStyle]}>
         <View className="flex-1 border-b border-border/70 bg-background" />
       </Animated.View>

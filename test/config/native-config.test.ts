@@ -39,6 +39,10 @@ describe("iOS", () => {
     expect(ios.infoPlist).not.toHaveProperty("RCTAsyncStorageExcludeFromBackup");
   });
 
+  test("each screen can set the status bar style", () => {
+    expect(ios.infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true);
+  });
+
   test("the backup exclusion module is linked", () => {
     expect(listLinkedPackages("apple")).toContain("backup-exclusion");
   });
@@ -73,6 +77,10 @@ describe("Android", () => {
       "RECORD_AUDIO",
       "SYSTEM_ALERT_WINDOW",
     ]);
+  });
+
+  test("a right-to-left system language does not mirror the layout", () => {
+    expect(manifest.application[0].$["android:supportsRtl"]).toBe("false");
   });
 
   test("cloud backup is off", () => {
