@@ -39,6 +39,7 @@ function buildTermCondition(term: string): SqlCondition {
   return [`(shape IN ${JSON_LIST_SQL} OR instr(search_text, ?))`, JSON.stringify(shapes), term];
 }
 
+/** The unary plus keeps the scan on the Journal's index, which stops at a full page instead of sorting every match. */
 function buildTagCondition(tagId: string): SqlCondition {
-  return ["EXISTS (SELECT 1 FROM record_tags WHERE record_id = records.id AND tag_id = ?)", tagId];
+  return ["+id IN (SELECT record_id FROM record_tags WHERE tag_id = ?)", tagId];
 }

@@ -25,19 +25,15 @@ function selectPolishes(
   conditionSql: string,
   parameters: readonly SqlValue[] = [],
 ): Promise<PolishUsage[]> {
-  // `uses` has one row per polish and record. Its ORDER BY lets `totals` group without sorting.
   // In `totals`, SQLite takes the bare columns from the row that holds max(), which is the newest record.
   // Without INDEXED BY, the planner prefers the primary key and reads the table for each use.
   return selectJsonRows(
     transaction,
-    `WITH uses AS (
-       SELECT polish_key, record_id, min(sort_index) AS sort_index FROM colors WHERE ${conditionSql}
-       GROUP BY polish_key, record_id ORDER BY polish_key, record_id
-     ), totals AS (
+    `WITH totals AS (
        SELECT max(date || created_at || record_id) AS recency, record_id, sort_index, date,
          count(*) AS worn_count, count(wear_rating) AS rated_count, avg(wear_rating) AS mean_wear_rating
-       FROM uses JOIN records INDEXED BY records_by_id_with_wear ON records.id = record_id
-       GROUP BY polish_key
+       FROM colors JOIN records INDEXED BY records_by_id_with_wear ON records.id = record_id
+       WHERE polish_key IS NOT NULL AND ${conditionSql} GROUP BY polish_key
      )
      SELECT json_object(
        'key', polish_key, 'brand', brand, 'code', code, 'hex', hex, 'lastWornDate', date,

@@ -1,3 +1,4 @@
+import uniqBy from "lodash-es/uniqBy";
 import type { SqlValue, Transaction } from "@/adapters/database";
 import { resolveNames } from "@/db/names";
 import { insertPhotos } from "@/db/photos";
@@ -106,6 +107,7 @@ function buildRecordRow(record: ManicureRecord, salonId: string | null): Record<
 }
 
 function buildColorRows(record: ManicureRecord): Record<string, SqlValue>[] {
+  const firstUses = uniqBy(record.colors, getPolishKey);
   return record.colors.map((color, index) => ({
     id: color.id,
     record_id: record.id,
@@ -113,7 +115,7 @@ function buildColorRows(record: ManicureRecord): Record<string, SqlValue>[] {
     brand: color.brand,
     code: color.code,
     hex: color.hex,
-    polish_key: getPolishKey(color),
+    polish_key: firstUses.includes(color) ? getPolishKey(color) : null,
   }));
 }
 

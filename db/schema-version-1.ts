@@ -97,6 +97,7 @@ CREATE UNIQUE INDEX photos_by_record ON photos (record_id, sort_index) WHERE rec
 CREATE UNIQUE INDEX photos_by_idea ON photos (idea_id, sort_index) WHERE idea_id IS NOT NULL;
 CREATE INDEX photos_by_asset ON photos (asset_id) WHERE asset_id IS NOT NULL;
 
+-- polish_key is NULL when an earlier color of the record is the same polish, so a record counts once per polish.
 CREATE TABLE colors (
   id TEXT NOT NULL UNIQUE,
   record_id TEXT NOT NULL REFERENCES records (id) ON DELETE CASCADE,
@@ -104,11 +105,11 @@ CREATE TABLE colors (
   brand TEXT NOT NULL,
   code TEXT NOT NULL,
   hex TEXT NOT NULL CHECK (hex GLOB '#[0-9A-F][0-9A-F][0-9A-F][0-9A-F][0-9A-F][0-9A-F]'),
-  polish_key TEXT NOT NULL,
+  polish_key TEXT,
   PRIMARY KEY (record_id, sort_index)
 ) STRICT, WITHOUT ROWID;
 
-CREATE INDEX colors_by_polish ON colors (polish_key);
+CREATE UNIQUE INDEX colors_by_polish ON colors (polish_key, record_id);
 CREATE INDEX colors_by_hex ON colors (hex);
 
 CREATE TABLE nails (
@@ -130,5 +131,10 @@ CREATE TABLE drafts (
   content TEXT NOT NULL CHECK (json_valid(content)),
   file_names TEXT NOT NULL CHECK (json_valid(file_names)),
   updated_at TEXT NOT NULL
+) STRICT;
+
+CREATE TABLE installation (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  first_launch_at TEXT NOT NULL
 ) STRICT;
 `;
