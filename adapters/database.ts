@@ -16,7 +16,7 @@ export type DatabaseOperation<Result> = (transaction: Transaction) => Promise<Re
 /** Serialized access to the journal. An operation must not start another operation or perform file I/O. */
 export interface Database {
   /** Connects and applies pending migrations. Can be called again after a rejection. */
-  open(): Promise<{ isNewlyCreated: boolean }>;
+  open(): Promise<void>;
   read<Result>(operation: DatabaseOperation<Result>): Promise<Result>;
   /** Runs `operation` in a transaction, and increments the revision after the commit. */
   write<Result>(operation: DatabaseOperation<Result>): Promise<Result>;

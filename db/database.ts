@@ -41,10 +41,9 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
   };
 }
 
-async function initializeConnection(connection: SqlConnection): Promise<{ isNewlyCreated: boolean }> {
+async function initializeConnection(connection: SqlConnection): Promise<void> {
   // Read first: changing the journal mode writes to the file, and a newer database must stay untouched.
   const schemaVersion = await readSchemaVersion(connection);
   await connection.executeScript("PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;");
   await applyMigrations(connection, schemaVersion);
-  return { isNewlyCreated: schemaVersion === 0 };
 }

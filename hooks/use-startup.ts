@@ -26,11 +26,8 @@ export function useStartup(): StartupState & { retry: () => void } {
 }
 
 async function startApp(adapters: Adapters): Promise<void> {
-  const [{ isNewlyCreated }, settings] = await Promise.all([adapters.database.open(), loadSettings(adapters)]);
+  const [settings] = await Promise.all([loadSettings(adapters), adapters.database.open()]);
   useSettingsStore.setState(settings);
-  // A new database references no file, so every existing photo would count as orphaned.
-  if (!isNewlyCreated) {
-    // The next launch repeats a cleanup that fails.
-    deleteOrphanedFiles(adapters).catch(() => undefined);
-  }
+  // The next launch repeats a cleanup that fails.
+  deleteOrphanedFiles(adapters).catch(() => undefined);
 }

@@ -12,6 +12,7 @@ let adapters;
 
 beforeEach(async () => {
   adapters = await createTestAdapters();
+  await deleteOrphanedFiles(adapters);
   await seedPhotoFiles(adapters, [photo]);
 });
 
@@ -42,4 +43,10 @@ test("the files of a draft are kept", async () => {
 test("no file is deleted when the references cannot be read", async () => {
   jest.spyOn(adapters.database, "read").mockRejectedValue(new Error("disk I/O error"));
   expect(await cleanUpAfterHours(25)).toEqual(PHOTO_FILE_NAMES);
+});
+
+test("the files of a lost database are kept at every later launch", async () => {
+  adapters = await createTestAdapters({ photoStorage: adapters.photoStorage });
+  await cleanUpAfterHours(25);
+  expect(await cleanUpAfterHours(1000)).toEqual(PHOTO_FILE_NAMES);
 });

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 import type { Adapters } from "@/adapters/adapters";
+import { resolveFirstLaunchTime } from "@/db/installation";
 import { listUnreferencedFileNames } from "@/db/photos";
 import { getFullSizeFileName, getStoredFileNames } from "@/domain/photo";
 
@@ -23,14 +24,21 @@ export async function releasePhotoFiles(
   await deletePhotoFiles(adapters, unreferencedFileNames);
 }
 
-/** Deletes the files that an interrupted operation left. A file under a day old can belong to a running operation. */
+/**
+ * Deletes the files that an interrupted operation left. Keeps a file under a day old, which can belong to a running
+ * operation, and a file from before the first launch with this database, which belongs to a database that was lost.
+ */
 export async function deleteOrphanedFiles(
   adapters: Pick<Adapters, "database" | "photoStorage" | "clock">,
 ): Promise<void> {
-  const cutoffTime = adapters.clock.getCurrentTime().getTime() - millisecondsInDay;
+  const currentTime = adapters.clock.getCurrentTime();
+  const firstLaunchTime = await adapters.database.writeDraft((transaction) =>
+    resolveFirstLaunchTime(transaction, currentTime),
+  );
+  const cutoffTime = currentTime.getTime() - millisecondsInDay;
   const files = await adapters.photoStorage.listFiles();
   const fileNames = files
-    .filter((file) => file.modifiedAt < cutoffTime)
+    .filter(({ modifiedAt }) => modifiedAt >= firstLaunchTime.getTime() && modifiedAt < cutoffTime)
     .map((file) => getFullSizeFileName(file.fileName));
   await releasePhotoFiles(adapters, new Set(fileNames));
 }
