@@ -4,8 +4,9 @@ export async function runInTransaction<Result>(
   connection: SqlConnection,
   operation: DatabaseOperation<Result>,
 ): Promise<Result> {
-  await connection.executeScript("BEGIN IMMEDIATE");
   try {
+    // After a failed ROLLBACK, BEGIN fails too. The handler below then ends the transaction that was left open.
+    await connection.executeScript("BEGIN IMMEDIATE");
     const result = await operation(connection);
     await connection.executeScript("COMMIT");
     return result;
