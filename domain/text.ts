@@ -15,15 +15,17 @@ const FOLDED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_FOLDINGS).join("
 const APOSTROPHE_PATTERN = /[‘’‛ʼ`´′]/g;
 /** Combining marks on an ASCII letter. In other scripts a mark can make a different letter, as in й and ジ. */
 const LATIN_ACCENT_PATTERN = /([a-z])[\u0300-\u036F]+/g;
+/** Captures a surrogate pair, and matches an unpaired surrogate without capturing it. */
+const SURROGATE_PATTERN = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
 
 /** Trims `text` and replaces each run of whitespace with one space. */
 export function collapseWhitespace(text: string): string {
   return trimText(text).replace(/\s+/g, " ");
 }
 
-/** Trims `text` and removes NUL characters, at which SQLite's string functions stop. */
+/** Trims `text`. Removes NUL, at which SQLite's string functions stop, and unpaired surrogates, which UTF-8 lacks. */
 export function trimText(text: string): string {
-  return text.replaceAll("\0", "").trim();
+  return text.replace(SURROGATE_PATTERN, "$1").replaceAll("\0", "").trim();
 }
 
 /** Returns the key under which salon, tag and polish names are equal. */
