@@ -10,6 +10,7 @@ import {
 } from "@/domain/backup-format";
 import { salonNameSchema, tagNameSchema } from "@/domain/field-schemas";
 import { type Idea, ideaFieldsSchema } from "@/domain/idea";
+import { parseJson } from "@/domain/json";
 import { getFullSizeFileName } from "@/domain/photo";
 import type { ManicureRecord } from "@/domain/record";
 import { recordFieldsSchema } from "@/domain/record-schema";
@@ -63,15 +64,6 @@ export const ideaPageSchema: z.ZodType<Idea[]> = z.array(
     })
     .refine(({ status, recordId }) => (status === "done") === (recordId !== null)),
 );
-
-/** Returns undefined when `text` is not JSON. */
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 function validateDocument<Value>(schema: z.ZodType<Value>, document: unknown): Value {
   const result = schema.safeParse(document);

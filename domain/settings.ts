@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { isKnownCurrency } from "@/domain/currency";
+import { parseJson } from "@/domain/json";
 import { LIMITS } from "@/domain/limits";
 
 export const settingsSchema = z.object({
@@ -17,4 +18,17 @@ export function getDefaultSettings(deviceCurrency: string | null): Settings {
     reminderDelayDays: 14,
     lastBackupAt: null,
   };
+}
+
+/** Parses the JSON in `text`. Each setting that is missing or invalid takes its value from `defaults`. */
+export function parseSettings(text: string, defaults: Settings): Settings {
+  const { defaultCurrency, reminderDelayDays, lastBackupAt } = settingsSchema.shape;
+  return z
+    .object({
+      defaultCurrency: defaultCurrency.catch(defaults.defaultCurrency),
+      reminderDelayDays: reminderDelayDays.catch(defaults.reminderDelayDays),
+      lastBackupAt: lastBackupAt.catch(defaults.lastBackupAt),
+    })
+    .catch(defaults)
+    .parse(parseJson(text));
 }
