@@ -2,7 +2,7 @@ import { listDueRecordIds } from "@/db/reminders";
 import { isRatingDue } from "@/domain/record";
 import { reconcileReminders, scheduleImportReminder } from "@/services/reminders";
 import { buildRecord } from "@/test/support/builders";
-import { listStoredRecords } from "@/test/support/library";
+import { readRecords } from "@/test/support/drafts";
 import { seedRecords } from "@/test/support/seed";
 import { createTestAdapters, type TestAdapters } from "@/test/support/test-adapters";
 import { DEFAULT_TIME } from "@/test/support/test-clock";
@@ -50,7 +50,7 @@ describe("reconcileReminders", () => {
 
     await reconcileReminders(adapters);
 
-    expect(await listStoredRecords(adapters)).toMatchObject([{ ratingReminderAt: null }]);
+    expect(await readRecords(adapters)).toMatchObject([{ ratingReminderAt: null }]);
   });
 
   test("does not write to the journal when every reminder is scheduled", async () => {
@@ -67,7 +67,7 @@ describe("scheduleImportReminder", () => {
     jest.spyOn(adapters.reminderScheduler, "schedule").mockRejectedValue(new Error("Alarm limit reached"));
 
     expect(await scheduleImportReminder(adapters, reminder)).toBe("denied");
-    expect(await listStoredRecords(adapters)).toMatchObject([{ ratingReminderAt: null }]);
+    expect(await readRecords(adapters)).toMatchObject([{ ratingReminderAt: null }]);
   });
 
   test("restores the reminder once the permission is granted", async () => {
@@ -76,7 +76,7 @@ describe("scheduleImportReminder", () => {
     adapters.reminderScheduler.setPermission("granted");
 
     expect(await scheduleImportReminder(adapters, reminder)).toBe("granted");
-    expect(await listStoredRecords(adapters)).toMatchObject([{ ratingReminderAt: fireAt }]);
+    expect(await readRecords(adapters)).toMatchObject([{ ratingReminderAt: fireAt }]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
+import { readRecords } from "@/test/support/drafts";
 import { importVisiblePhotos, pressButton } from "@/test/support/import-screen";
-import { listStoredRecords, seedLibrary } from "@/test/support/library";
+import { seedLibrary } from "@/test/support/library";
 import { renderApp } from "@/test/support/render-app";
 import { createTestAdapters } from "@/test/support/test-adapters";
 
@@ -19,8 +20,8 @@ async function importMayPhotos() {
 test("two photos from May 2023 become two records of May 2023, with reminders 14 days later", async () => {
   const adapters = await importMayPhotos();
 
-  const records = await listStoredRecords(adapters);
-  expect(records.map((record) => record.date)).toEqual(["2023-05-06", "2023-05-27"]);
+  const records = await readRecords(adapters);
+  expect(records.map((record) => record.date)).toEqual(["2023-05-27", "2023-05-06"]);
   expect(adapters.reminderScheduler.pendingReminders).toEqual(
     new Map(records.map(({ id }) => [id, FOURTEEN_DAYS_LATER])),
   );
@@ -38,8 +39,8 @@ test("the reminder fires and the user rates both records", async () => {
   await pressButton("Done");
 
   expect(screen.getByText("You rated 2 manicures.")).toBeOnTheScreen();
-  expect(await listStoredRecords(adapters)).toMatchObject([
-    { wearRating: 2, ratingReminderAt: null },
+  expect(await readRecords(adapters)).toMatchObject([
     { wearRating: 4, ratingReminderAt: null },
+    { wearRating: 2, ratingReminderAt: null },
   ]);
 });

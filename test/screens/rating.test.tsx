@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { deleteRecord } from "@/services/delete-record";
 import { emitAppStateChange } from "@/test/support/app-state";
 import { buildRecord } from "@/test/support/builders";
+import { readRecords } from "@/test/support/drafts";
 import { pressButton } from "@/test/support/import-screen";
-import { listStoredRecords } from "@/test/support/library";
 import { advanceTimers, renderApp } from "@/test/support/render-app";
 import { seedRecords } from "@/test/support/seed";
 import { createTestAdapters, type TestAdapters } from "@/test/support/test-adapters";
@@ -39,7 +39,7 @@ test("a single record is rated, and Done returns to the Journal", async () => {
   await pressButton("Done");
 
   expect(app.getPathname()).toBe("/");
-  expect(await listStoredRecords(adapters)).toMatchObject([{ wearRating: 4 }]);
+  expect(await readRecords(adapters)).toMatchObject([{ wearRating: 4 }]);
 });
 
 test("Skip advances and leaves the record unrated", async () => {
@@ -51,7 +51,7 @@ test("Skip advances and leaves the record unrated", async () => {
   await pressButton("Done");
 
   expect(screen.getByText(/You rated 1 manicure\. The ones you skipped/)).toBeOnTheScreen();
-  expect(await listStoredRecords(adapters)).toMatchObject([{ wearRating: 5 }, { wearRating: null }]);
+  expect(await readRecords(adapters)).toMatchObject([{ wearRating: null }, { wearRating: 5 }]);
 });
 
 test("Later closes the queue and keeps the badges", async () => {

@@ -1,9 +1,12 @@
 import type { Adapters } from "@/adapters/adapters";
 import { listRecordDrafts } from "@/db/drafts";
 import { listRecordsById } from "@/db/record-queries";
+import type { IdeaFields } from "@/domain/idea";
+import { createBlankIdeaDraft, type IdeaDraft } from "@/domain/idea-draft";
 import type { ManicureRecord } from "@/domain/record";
 import { createRecordDraft, type RecordDraft, type RecordDraftFields } from "@/domain/record-draft";
 import { persistDraft } from "@/services/drafts";
+import { openIdeaDraft } from "@/services/idea-drafts";
 import { type EditorTarget, openRecordDraft } from "@/services/open-record-draft";
 import { buildRecord } from "@/test/support/builders";
 import { seedPhotoFiles } from "@/test/support/seed";
@@ -27,10 +30,34 @@ export async function seedDraft(
   target: EditorTarget,
   changes: Partial<RecordDraftFields> = {},
 ): Promise<RecordDraft> {
-  const draft = changeDraft((await openRecordDraft(adapters, target, "USD"))!.draft, changes);
+  return storeRecordDraft(adapters, (await openRecordDraft(adapters, target, "USD"))!.draft, changes);
+}
+
+/** Applies `changes` to `openedDraft`, and stores the result with its photo files. */
+export async function storeRecordDraft(
+  adapters: Adapters,
+  openedDraft: RecordDraft,
+  changes: Partial<RecordDraftFields>,
+): Promise<RecordDraft> {
+  const draft = changeDraft(openedDraft, changes);
   const { photos } = draft.fields;
   await seedPhotoFiles(adapters, photos);
   await persistDraft(adapters, { id: draft.initialRecord.id, kind: "record", content: draft, photos });
+  return draft;
+}
+
+/** Opens the stored or new idea `ideaId`, applies `changes` and stores the draft with its photo files. */
+export async function seedIdeaDraft(
+  adapters: Adapters,
+  ideaId: string,
+  changes: Partial<IdeaFields>,
+): Promise<IdeaDraft> {
+  const opened = await adapters.database.read((transaction) => openIdeaDraft(transaction, ideaId));
+  const initialDraft = opened?.draft ?? createBlankIdeaDraft(ideaId);
+  const draft = { ...initialDraft, fields: { ...initialDraft.fields, ...changes } };
+  const { photos } = draft.fields;
+  await seedPhotoFiles(adapters, photos);
+  await persistDraft(adapters, { id: ideaId, kind: "idea", content: draft, photos });
   return draft;
 }
 

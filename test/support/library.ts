@@ -1,7 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { listRecordsById } from "@/db/record-queries";
 import type { LibraryAsset } from "@/domain/library-asset";
-import type { ManicureRecord } from "@/domain/record";
 import { createImportJob, type ImportJob } from "@/services/import-photos";
 import type { TestAdapters } from "@/test/support/test-adapters";
 
@@ -35,16 +33,4 @@ export function buildImportJob(
   { combinesSameDay = false } = {},
 ): ImportJob {
   return createImportJob(adapters, assets, { combinesSameDay, defaultCurrency: "USD", reminderDelayDays: 14 });
-}
-
-/** Returns every stored record, oldest date first. */
-export function listStoredRecords({ database }: Pick<TestAdapters, "database">): Promise<ManicureRecord[]> {
-  return database.read(async (transaction) => {
-    const rows = await transaction.execute<{ id: string }>("SELECT id FROM records");
-    const records = await listRecordsById(
-      transaction,
-      rows.map((row) => row.id),
-    );
-    return records.sort((first, second) => first.date.localeCompare(second.date));
-  });
 }

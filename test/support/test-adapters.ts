@@ -12,9 +12,13 @@ import { openSqlJsConnection } from "@/test/support/sql-js-connection";
 import { createTestClock } from "@/test/support/test-clock";
 import { TestDatePicker } from "@/test/support/test-date-picker";
 
-async function createDefaultAdapters() {
+async function openEmptyDatabase() {
   const database = createDatabase(() => openSqlJsConnection());
   await database.open();
+  return database;
+}
+
+function createDefaultAdapters(database: Adapters["database"]) {
   const clock = createTestClock();
   const reminderScheduler = createMemoryReminderScheduler({ permission: "granted" });
   return {
@@ -36,9 +40,9 @@ async function createDefaultAdapters() {
   } satisfies Adapters;
 }
 
-export type TestAdapters = Awaited<ReturnType<typeof createDefaultAdapters>>;
+export type TestAdapters = ReturnType<typeof createDefaultAdapters>;
 
 /** Returns adapters with an empty, migrated database, no photos, a US locale and the clock at 2025-03-10. */
 export async function createTestAdapters(overrides: Partial<Adapters> = {}): Promise<TestAdapters> {
-  return Object.assign(await createDefaultAdapters(), overrides);
+  return Object.assign(createDefaultAdapters(overrides.database ?? (await openEmptyDatabase())), overrides);
 }
