@@ -42,12 +42,13 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <Pressable aria-label="Dismiss" onPress={onClose} className="absolute inset-0 bg-scrim/50 active:scale-100" />
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        style={{ flex: 1, justifyContent: "flex-end", marginTop: topInset + 24 }}
-      >
-        <Animated.View entering={SlideInDown.duration(240)} style={flexStyle}>
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1, marginTop: topInset + 24 }}>
+        {/* Fills the height, because the animation keeps its first target position when the content grows meanwhile. */}
+        <Animated.View
+          entering={SlideInDown.duration(240)}
+          pointerEvents="box-none"
+          style={{ flex: 1, justifyContent: "flex-end" }}
+        >
           <View
             className="rounded-t-3xl border-continuous bg-background dark:border-t dark:border-border"
             style={[flexStyle, { paddingBottom: bottomPadding }]}
