@@ -47,6 +47,8 @@ export function Text({ variant = "body", weight, color = "foreground", className
         COLOR_CLASSES[color],
         className,
       )}
+      // Unlike `View`, the native `Text` does not translate `aria-live`.
+      accessibilityLiveRegion={props["aria-live"] === "off" ? "none" : props["aria-live"]}
       {...props}
     />
   );
