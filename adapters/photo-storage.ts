@@ -10,12 +10,6 @@ export interface EncodeOptions {
   quality: number;
 }
 
-export interface StoredFile {
-  fileName: string;
-  /** Epoch milliseconds. */
-  modifiedAt: number;
-}
-
 /** One flat directory of JPEG files. A file name is never reused for different content. */
 export interface PhotoStorage {
   /** Returns a URI that an image view can load. The file need not exist. */
@@ -30,5 +24,7 @@ export interface PhotoStorage {
   copyFile(sourceFileName: string, targetFileName: string): Promise<void>;
   /** Does nothing when the file does not exist. */
   deleteFile(fileName: string): Promise<void>;
-  listFiles(): Promise<StoredFile[]>;
+  listFileNames(): Promise<string[]>;
+  /** Returns epoch milliseconds, or null when the file does not exist or the system reports no time. */
+  getModifiedTime(fileName: string): number | null;
 }

@@ -50,3 +50,10 @@ test("the files of a lost database are kept at every later launch", async () => 
   await cleanUpAfterHours(25);
   expect(await cleanUpAfterHours(1000)).toEqual(PHOTO_FILE_NAMES);
 });
+
+test("the modification time of a referenced file is not read", async () => {
+  await seedRecords(adapters, [buildRecord({ photos: [photo] })]);
+  const getModifiedTime = jest.spyOn(adapters.photoStorage, "getModifiedTime");
+  await cleanUpAfterHours(25);
+  expect(getModifiedTime).not.toHaveBeenCalled();
+});

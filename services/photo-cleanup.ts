@@ -18,10 +18,15 @@ export async function releasePhotoFiles(
   adapters: Pick<Adapters, "database" | "photoStorage">,
   fileNames: Iterable<string>,
 ): Promise<void> {
-  const unreferencedFileNames = await adapters.database
-    .read((transaction) => listUnreferencedFileNames(transaction, [...fileNames]))
-    .catch(() => []);
-  await deletePhotoFiles(adapters, unreferencedFileNames);
+  await deletePhotoFiles(adapters, await findUnreferencedFiles(adapters, fileNames));
+}
+
+/** Returns no name when the references cannot be read. */
+function findUnreferencedFiles(
+  { database }: Pick<Adapters, "database">,
+  fileNames: Iterable<string>,
+): Promise<Iterable<string>> {
+  return database.read((transaction) => listUnreferencedFileNames(transaction, [...fileNames])).catch(() => []);
 }
 
 /**
@@ -36,9 +41,17 @@ export async function deleteOrphanedFiles(
     resolveFirstLaunchTime(transaction, currentTime),
   );
   const cutoffTime = currentTime.getTime() - millisecondsInDay;
-  const files = await adapters.photoStorage.listFiles();
-  const fileNames = files
-    .filter(({ modifiedAt }) => modifiedAt >= firstLaunchTime.getTime() && modifiedAt < cutoffTime)
-    .map((file) => getFullSizeFileName(file.fileName));
-  await releasePhotoFiles(adapters, new Set(fileNames));
+  const fileNames = new Set((await adapters.photoStorage.listFileNames()).map(getFullSizeFileName));
+  const unreferencedFileNames = await findUnreferencedFiles(adapters, fileNames);
+
+  // Each time is a synchronous native call, so only those of unreferenced files are read.
+  function isExpired(storedFileName: string): boolean {
+    const modifiedTime = adapters.photoStorage.getModifiedTime(storedFileName);
+    return modifiedTime !== null && modifiedTime >= firstLaunchTime.getTime() && modifiedTime < cutoffTime;
+  }
+
+  await deletePhotoFiles(
+    adapters,
+    [...unreferencedFileNames].filter((fileName) => getStoredFileNames(fileName).some(isExpired)),
+  );
 }

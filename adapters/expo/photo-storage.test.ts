@@ -1,4 +1,5 @@
 import { File, Paths } from "expo-file-system";
+import { readDirectoryAsync } from "expo-file-system/legacy";
 import { ImageManipulator } from "expo-image-manipulator";
 import { Platform } from "react-native";
 import { deleteFileIfPresent, expoPhotoStorage, photoDirectory } from "@/adapters/expo/photo-storage";
@@ -85,8 +86,20 @@ test("a copy outlives its source", async () => {
   await expoPhotoStorage.copyFile("a.jpg", "b.jpg");
   await expoPhotoStorage.deleteFile("a.jpg");
 
-  expect(await expoPhotoStorage.listFiles()).toEqual([{ fileName: "b.jpg", modifiedAt: expect.any(Number) }]);
+  expect(expoPhotoStorage.hasFile("a.jpg")).toBe(false);
   expect(await expoPhotoStorage.readFile("b.jpg")).toEqual(JPEG_BYTES);
+});
+
+test("file names come from one asynchronous read of the photo directory", async () => {
+  jest.mocked(readDirectoryAsync).mockImplementationOnce(async (uri) => (uri === photoDirectory.uri ? ["a.jpg"] : []));
+
+  expect(await expoPhotoStorage.listFileNames()).toEqual(["a.jpg"]);
+});
+
+test("a stored file has a modification time", async () => {
+  await expoPhotoStorage.writeFile("a.jpg", JPEG_BYTES);
+
+  expect(expoPhotoStorage.getModifiedTime("a.jpg")).toEqual(expect.any(Number));
 });
 
 test("deleting a missing file succeeds", async () => {

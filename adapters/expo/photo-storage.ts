@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { readDirectoryAsync } from "expo-file-system/legacy";
 import { ImageManipulator, type ImageRef, type ImageResult, SaveFormat } from "expo-image-manipulator";
 import { Platform } from "react-native";
 import type { EncodeOptions, PhotoStorage } from "@/adapters/photo-storage";
@@ -60,10 +61,8 @@ export const expoPhotoStorage: PhotoStorage = {
   writeFile: (fileName, bytes) => getFile(fileName).write(bytes),
   copyFile: (sourceFileName, targetFileName) => getFile(sourceFileName).copy(getFile(targetFileName)),
   deleteFile: async (fileName) => deleteFileIfPresent(getFile(fileName)),
-  listFiles: async () =>
-    photoDirectory
-      .list()
-      .filter((entry) => entry instanceof File)
-      // A file of unknown age counts as new, so no cleanup deletes it.
-      .map((file) => ({ fileName: file.name, modifiedAt: file.lastModified ?? Date.now() })),
+  // `Directory.list` is synchronous and creates a native object for each file, which would stall a large journal.
+  listFileNames: () => readDirectoryAsync(photoDirectory.uri),
+  // For a missing file, Android reports 0.
+  getModifiedTime: (fileName) => getFile(fileName).lastModified || null,
 };

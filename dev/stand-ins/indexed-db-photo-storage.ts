@@ -87,7 +87,8 @@ export async function openIndexedDbPhotoStorage(clock: Adapters["clock"]): Promi
       index.delete(fileName);
       await persistIndex();
     },
-    listFiles: async () => Array.from(index, ([fileName, { modifiedAt }]) => ({ fileName, modifiedAt })),
+    listFileNames: async () => [...index.keys()],
+    getModifiedTime: (fileName) => index.get(fileName)?.modifiedAt ?? null,
     async replaceFiles(seedFiles) {
       index.clear();
       blobs.clear();

@@ -12,7 +12,7 @@ function readStoredJournal(page: Page) {
       await transaction.execute("SELECT * FROM photos ORDER BY id"),
     ]);
     const hashes: Record<string, string> = {};
-    for (const { fileName } of await photoStorage.listFiles()) {
+    for (const fileName of await photoStorage.listFileNames()) {
       const digest = await crypto.subtle.digest("SHA-256", (await photoStorage.readFile(fileName)).slice());
       hashes[fileName] = new Uint8Array(digest).join();
     }

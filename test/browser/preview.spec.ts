@@ -47,7 +47,7 @@ test.describe("stored data", () => {
     await page.evaluate(() => localStorage.setItem("setting", "changed"));
     await openPreview(page, "/", { dataset: "empty" });
     expect(await countRecords(page)).toBe(0);
-    expect(await page.evaluate(() => window.previewAdapters.photoStorage.listFiles())).toEqual([]);
+    expect(await page.evaluate(() => window.previewAdapters.photoStorage.listFileNames())).toEqual([]);
     expect(await page.evaluate(() => localStorage.getItem("setting"))).toBeNull();
   });
 

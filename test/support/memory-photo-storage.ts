@@ -60,7 +60,8 @@ export function createMemoryPhotoStorage(clock: Adapters["clock"]): MemoryPhotoS
       files.delete(fileName);
       sourceImages.delete(getUri(fileName));
     },
-    listFiles: async () => [...files].map(([fileName, { modifiedAt }]) => ({ fileName, modifiedAt })),
+    listFileNames: async () => [...files.keys()],
+    getModifiedTime: (fileName) => files.get(fileName)?.modifiedAt ?? null,
     addSourceImage(uri, image = { width: 3024, height: 4032 }) {
       sourceImages.set(uri, image);
     },
