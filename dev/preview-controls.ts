@@ -1,5 +1,4 @@
 import { type Href, router } from "expo-router";
-import { flushSync } from "react-dom";
 import { create } from "zustand";
 import { refreshPhoneMetrics } from "@/dev/phone-metrics";
 import { type PreviewParameters, resetPreviewParameters, updatePreviewParameters } from "@/dev/preview-parameters";
@@ -26,6 +25,6 @@ export const previewControls = {
     dismissAlerts();
     hideToast();
     history.replaceState(null, "", "/");
-    flushSync(() => useMountStore.setState(({ mountCount }) => ({ mountCount: mountCount + 1 })));
+    useMountStore.setState(({ mountCount }) => ({ mountCount: mountCount + 1 }));
   },
 };

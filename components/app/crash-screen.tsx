@@ -8,7 +8,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <FailureView
       title="Something went wrong"
-      message="Everything you saved is still on this phone."
+      message="Everything you saved is still here."
       onRetry={() => void retry()}
     />
   );

@@ -12,7 +12,7 @@ interface FailureViewProps {
 /** Replaces the whole app, so it depends on no provider and no navigator. */
 export function FailureView({ title, message, onRetry }: FailureViewProps): ReactNode {
   return (
-    <ScrollView className="flex-1 bg-background" contentContainerClassName="grow py-16">
+    <ScrollView className="flex-1 bg-background" contentContainerClassName="grow px-4 py-16">
       <EmptyState icon="warning" title={title} message={message}>
         <Button label="Retry" onPress={onRetry} />
       </EmptyState>

@@ -6,7 +6,7 @@ import { ScrollScreen } from "@/components/ui/scroll-screen";
 
 export function NotFoundScreen({
   title = "Nothing here",
-  message = "This link doesn’t lead anywhere in Topcoat.",
+  message = "This link doesn’t lead anywhere.",
 }: {
   title?: string;
   message?: string;

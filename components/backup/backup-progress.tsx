@@ -1,10 +1,8 @@
 import { usePreventRemove } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
 import { StackHeader } from "@/components/ui/headers";
-import { Icon } from "@/components/ui/icon";
 import { KeepAwake } from "@/components/ui/keep-awake";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
@@ -78,23 +76,16 @@ export function BackupProgressView({
       footer={<Button label="Cancel" variant="secondary" isBusy={isCancelling} onPress={onCancel} />}
     >
       <KeepAwake />
-      <View className="grow justify-center pb-8">
-        <Card className="items-center gap-3 px-6 py-8">
-          <View className="mb-1 size-20 items-center justify-center rounded-full bg-primary-tint">
-            <Icon name={operation === "save" ? "backup" : "restore"} size={36} color="primary" />
-          </View>
-          <Text role="heading" variant="heading" className="text-center">
-            {texts.title}
-          </Text>
-          <ProgressBar label={texts.title} fraction={start + ((end - start) * completedCount) / (totalCount || 1)} />
-          <Text variant="callout" color="muted" className="text-center tabular-nums">
-            {isCancelling ? "Stopping" : stepText}
-          </Text>
-        </Card>
-        <Text variant="footnote" color="muted" className="mt-3 text-center">
+      <EmptyState
+        icon={operation === "save" ? "backup" : "restore"}
+        title={texts.title}
+        message={isCancelling ? "Stopping" : stepText}
+      >
+        <ProgressBar label={texts.title} fraction={start + ((end - start) * completedCount) / (totalCount || 1)} />
+        <Text variant="footnote" color="muted" className="mt-1 text-center">
           Keep Topcoat open until it’s done.
         </Text>
-      </View>
+      </EmptyState>
     </ScrollScreen>
   );
 }

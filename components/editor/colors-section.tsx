@@ -9,7 +9,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { NailSwatch } from "@/components/ui/nail-swatch";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import { useIsLargeText } from "@/components/ui/theme";
+import { useIsCompact } from "@/components/ui/theme";
 import { getPolishName, type PolishColor } from "@/domain/color";
 
 interface ColorsSectionProps {
@@ -20,7 +20,7 @@ interface ColorsSectionProps {
 
 export function ColorsSection({ colors, hasPhotos, error }: ColorsSectionProps): ReactNode {
   const { openColorForm, sampleColor } = useColorActions();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact();
   const [menuColorId, setMenuColorId] = useState<string | null>(null);
   const menuColor = colors.find((color) => color.id === menuColorId);
   const addAction = { label: "Add", "aria-label": "Add a color", onPress: () => openColorForm() };
@@ -31,7 +31,7 @@ export function ColorsSection({ colors, hasPhotos, error }: ColorsSectionProps):
       <ListGroup>
         {colors.map((color) => {
           const name = getPolishName(color);
-          const showsHex = name !== color.hex && !isLargeText;
+          const showsHex = name !== color.hex && !isCompact;
           return (
             <View key={color.id} className="flex-row items-center pr-1">
               <View className="-mr-2 flex-1">

@@ -81,6 +81,7 @@ export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose 
       <SearchField
         aria-label={`Find or add a ${noun}`}
         placeholder={`Find or add a ${noun}`}
+        shortPlaceholder="Find or add"
         autoCapitalize="words"
         returnKeyType="done"
         submitBehavior="submit"

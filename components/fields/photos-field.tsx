@@ -54,6 +54,8 @@ export function PhotosField({ intake, error, ...listProps }: PhotosFieldProps): 
             <PendingPhotoTile />
           </View>
         ))}
+        {/* A full grid is tall enough to push a message below the buttons off the screen. */}
+        {failure?.reason === "limit" && <FieldError message={failure.message} className="w-full px-2 pb-1" />}
         <View className={mergeClassNames("gap-2 p-1", startsNewRow ? "w-full flex-row" : "flex-1")}>
           {SOURCES.map(({ source, label, icon }) => (
             <Pressable
@@ -76,7 +78,8 @@ export function PhotosField({ intake, error, ...listProps }: PhotosFieldProps): 
           ))}
         </View>
       </View>
-      {failure?.reason === "camera-denied" ? <CameraDeniedNotice /> : <FieldError message={failure?.message} />}
+      {failure?.reason === "camera-denied" && <CameraDeniedNotice />}
+      {failure?.reason === "error" && <FieldError message={failure.message} />}
       <FieldError message={error} />
       {menuPhoto && <PhotoMenu photo={menuPhoto} onClose={() => setMenuPhotoId(null)} {...listProps} />}
     </View>

@@ -50,15 +50,18 @@ export function AssetGrid({ year, header }: { year: number | null; header: React
   return (
     <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
       {header}
-      {failedQuery ? (
-        <LoadFailure onRetry={failedQuery.retry} />
-      ) : (
-        <EmptyState
-          icon="photos"
-          title={year === null ? "No photos here yet" : `No photos from ${year}`}
-          message={year === null ? "Add some to your library and they’ll show up here." : "Try another year."}
-        />
-      )}
+      <View className="grow px-4">
+        {" "}
+        {failedQuery ? (
+          <LoadFailure onRetry={failedQuery.retry} />
+        ) : (
+          <EmptyState
+            icon="photos"
+            title={year === null ? "No photos here yet" : `No photos from ${year}`}
+            message={year === null ? "Add some to your library and they’ll show up here." : "Try another year."}
+          />
+        )}
+      </View>
     </ScrollView>
   );
 }

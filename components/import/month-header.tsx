@@ -39,8 +39,8 @@ export function MonthHeader({ section, isComplete, importedKeys, loadMonth }: Mo
   const monthLabel = formatMonthLabel(month);
   const actionLabel = isAllSelected ? "Deselect all" : "Select all";
   return (
-    <View className="min-h-11 flex-row items-center justify-between gap-2 bg-background pr-1 pl-4">
-      <Text role="heading" variant="label" color="muted" className="shrink">
+    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2 bg-background pr-1 pl-4">
+      <Text role="heading" variant="label" color="muted" className="shrink py-2">
         {monthLabel}
       </Text>
       {(selectableAssets.length > 0 || !isComplete) && (
@@ -49,6 +49,7 @@ export function MonthHeader({ section, isComplete, importedKeys, loadMonth }: Mo
           aria-label={`${actionLabel}, ${monthLabel}`}
           variant="plain"
           size="small"
+          className="ml-auto"
           isBusy={loadingMonth === month}
           onPress={isAllSelected ? () => deselectAssets(selectableAssets) : selectMonth}
         />

@@ -56,7 +56,6 @@ export function SelectionFooter({ onImport }: SelectionFooterProps): ReactNode {
       )}
       <Button
         label={assets.length > 0 ? `Import ${formatCount(assets.length, "photo")}` : "Select photos to import"}
-        variant={assets.length > 0 ? "primary" : "secondary"}
         isDisabled={assets.length === 0}
         onPress={() => onImport(assets, combinesSameDay)}
       />

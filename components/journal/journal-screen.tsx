@@ -2,12 +2,14 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { DraftBanner } from "@/components/editor/draft-banner";
 import { EmptyJournal } from "@/components/journal/empty-journal";
+import { GridSkeleton } from "@/components/journal/grid-skeleton";
 import { SearchableJournal } from "@/components/journal/searchable-journal";
 import { TabHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
 import { QueryContent } from "@/components/ui/query-content";
 import { Screen } from "@/components/ui/screen";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { Skeleton } from "@/components/ui/skeleton";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { getJournalOverview } from "@/services/journal-overview";
 
@@ -29,7 +31,7 @@ export function JournalScreen(): ReactNode {
   }
   return (
     <ScrollScreen header={header}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<JournalSkeleton />}>
         {() => (
           <>
             <DraftBanner />
@@ -38,5 +40,15 @@ export function JournalScreen(): ReactNode {
         )}
       </QueryContent>
     </ScrollScreen>
+  );
+}
+
+function JournalSkeleton(): ReactNode {
+  return (
+    <GridSkeleton>
+      <Skeleton className="h-11" />
+      <Skeleton className="h-8.5 w-3/4 rounded-full" />
+      <Skeleton className="mb-6 h-21" />
+    </GridSkeleton>
   );
 }

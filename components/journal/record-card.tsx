@@ -6,6 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Stars } from "@/components/ui/stars";
 import { Text } from "@/components/ui/text";
+import { useIsCompact, useIsLargeText } from "@/components/ui/theme";
 import type { RecordSummary } from "@/db/journal";
 import { formatDisplayDate } from "@/domain/calendar-date";
 import { formatCount } from "@/domain/text";
@@ -48,7 +49,7 @@ export function RecordCard({ record, hasRateBadge = false, dateStyle = "short" }
             <Text variant="footnote" color="muted" numberOfLines={1} className="shrink">
               {salonName ?? (record.imported ? "Imported" : "No salon")}
             </Text>
-            {wearRating !== null && <Stars filledCount={wearRating} size={12} />}
+            {wearRating !== null && <WearStars rating={wearRating} />}
           </View>
         </View>
       </Pressable>
@@ -70,13 +71,30 @@ export function RecordCard({ record, hasRateBadge = false, dateStyle = "short" }
   );
 }
 
+/** In a narrow card, one star and a number leave room for the salon's name. */
+function WearStars({ rating }: { rating: number }): ReactNode {
+  const size = useIsLargeText() ? 22 : 12;
+  if (!useIsCompact()) {
+    return <Stars filledCount={rating} size={size} />;
+  }
+  return (
+    <View className="flex-row items-center gap-0.5">
+      <Stars filledCount={1} totalCount={1} size={size} />
+      <Text variant="footnote" weight="medium">
+        {rating}
+      </Text>
+    </View>
+  );
+}
+
 function ColorDots({ hexes }: { hexes: readonly string[] }): ReactNode {
+  const sizeClassName = useIsLargeText() ? "size-6" : "size-3.5";
   return (
     <View className="flex-row">
       {[...new Set(hexes)].slice(0, MAX_DOT_COUNT).map((hex) => (
         <View
           key={hex}
-          className="-ml-1 size-3.5 rounded-full border border-foreground/25"
+          className={`-ml-1 rounded-full border border-foreground/25 ${sizeClassName}`}
           style={{ backgroundColor: hex }}
         />
       ))}

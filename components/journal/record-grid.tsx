@@ -1,11 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { GridSkeleton } from "@/components/journal/grid-skeleton";
 import { RecordCard } from "@/components/journal/record-card";
 import { QueryContent } from "@/components/ui/query-content";
 import { useBottomPadding } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section";
-import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useIsLargeText } from "@/components/ui/theme";
 import type { RecordSummary } from "@/db/journal";
 import type { JournalFilter } from "@/domain/journal-filter";
@@ -54,7 +54,7 @@ export function RecordGrid({ filter, header, emptyState }: RecordGridProps): Rea
       }
       ListHeaderComponent={<View className="px-1.5">{header}</View>}
       ListEmptyComponent={
-        <QueryContent query={query} skeleton={<GridSkeleton />}>
+        <QueryContent query={query} skeleton={<GridSkeleton className="px-1.5 pt-9" />}>
           {() => emptyState}
         </QueryContent>
       }
@@ -75,19 +75,4 @@ function buildGridItems(records: readonly RecordSummary[]): GridItem[] {
     const item = { type: "record", key: record.id, record } as const;
     return records[index - 1]?.date.startsWith(year) ? [item] : [{ type: "year", key: year }, item];
   });
-}
-
-function GridSkeleton(): ReactNode {
-  const row = (
-    <View className="flex-row gap-3">
-      <Skeleton className="aspect-3/4 flex-1" />
-      <Skeleton className="aspect-3/4 flex-1" />
-    </View>
-  );
-  return (
-    <SkeletonGroup className="px-1.5 pt-9">
-      {row}
-      {row}
-    </SkeletonGroup>
-  );
 }

@@ -41,7 +41,7 @@ export function WearingNowCard({ record, nextVisitDate }: WearingNowCardProps): 
         className="flex-1 flex-row items-center gap-3 p-2.5"
       >
         {!isLargeText && <RecordCover record={record} className="size-16 rounded-xl" />}
-        <View className="flex-1">
+        <View className={isLargeText ? "flex-1 pl-1.5" : "flex-1"}>
           <Text variant="label" color="primary">
             Wearing now
           </Text>
@@ -64,6 +64,7 @@ function describeNextVisit(visitDate: string, currentDate: string): string {
   if (visitDate === currentDate) {
     return "Next visit is due today";
   }
-  const displayDate = formatDisplayDate(visitDate, "short");
+  // The no-break space keeps the month and the day on one line.
+  const displayDate = formatDisplayDate(visitDate, "short").replace(" ", "\u00A0");
   return visitDate > currentDate ? `Next visit around ${displayDate}` : `Next visit was due ${displayDate}`;
 }

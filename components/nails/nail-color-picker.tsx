@@ -7,7 +7,7 @@ import type { IconName } from "@/components/ui/icon-names";
 import { NailSwatch } from "@/components/ui/nail-swatch";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { mergeClassNames, useIsLargeText } from "@/components/ui/theme";
+import { mergeClassNames, useIsCompact, useIsLargeText } from "@/components/ui/theme";
 import { getPolishName } from "@/domain/color";
 import type { NailEntry } from "@/domain/nail";
 import type { RecordFields } from "@/domain/record";
@@ -86,6 +86,8 @@ interface TileProps {
 }
 
 function Tile({ label, isSelected, onPress, children }: TileProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const regularWidthClassName = useIsCompact() ? "w-[33.33%]" : "w-1/4";
   return (
     <Pressable
       role={isSelected === undefined ? "button" : "radio"}
@@ -94,7 +96,7 @@ function Tile({ label, isSelected, onPress, children }: TileProps): ReactNode {
       onPress={onPress}
       className={mergeClassNames(
         "items-center gap-1 rounded-xl border-continuous px-0.5 py-2",
-        useIsLargeText() ? "w-1/2" : "w-1/4",
+        isLargeText ? "w-1/2" : regularWidthClassName,
         isSelected && "bg-primary-tint",
       )}
     >
@@ -105,7 +107,7 @@ function Tile({ label, isSelected, onPress, children }: TileProps): ReactNode {
         variant="footnote"
         weight={isSelected ? "semibold" : undefined}
         color={isSelected === false ? "muted" : "primary"}
-        numberOfLines={2}
+        numberOfLines={3}
         className="text-center"
       >
         {label}

@@ -39,7 +39,13 @@ export function NailEditor({ fields }: { fields: RecordDraftFields }): ReactNode
             aria-label="Previous nail"
             onPress={() => moveSelection(getAdjacentPosition(selectedNail, -1))}
           />
-          <Text role="heading" aria-live="polite" variant="heading" className="flex-1 text-center">
+          <Text
+            role="heading"
+            aria-live="polite"
+            variant="heading"
+            maxFontSizeMultiplier={1.4}
+            className="flex-1 text-center"
+          >
             {formatPositions([selectedNail])}
           </Text>
           <IconButton

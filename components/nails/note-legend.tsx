@@ -21,7 +21,7 @@ export function NoteLegend({ nails, isLarge = false }: NoteLegendProps): ReactNo
       className="flex-row items-start gap-3"
     >
       <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-foreground px-1">
-        <Text variant="footnote" weight="semibold" color="background">
+        <Text variant="footnote" weight="semibold" color="background" maxFontSizeMultiplier={1.3}>
           {number}
         </Text>
       </View>

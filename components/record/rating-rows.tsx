@@ -1,13 +1,10 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { ListGroup } from "@/components/ui/list-group";
 import { StarRating } from "@/components/ui/star-rating";
 import { Text } from "@/components/ui/text";
-import { useIsLargeText } from "@/components/ui/theme";
+import { useIsCompact } from "@/components/ui/theme";
 import { type Rating, RATING_FIELDS, RATING_LABELS, type RatingField } from "@/domain/record";
-
-/** In a narrower window, the longest label and five 44-point stars do not fit on one line. */
-const MIN_SINGLE_LINE_WIDTH = 340;
 
 interface RatingRowsProps {
   ratings: Record<RatingField, Rating | null>;
@@ -15,8 +12,7 @@ interface RatingRowsProps {
 }
 
 export function RatingRows({ ratings, onChange }: RatingRowsProps): ReactNode {
-  const { width } = useWindowDimensions();
-  const isStacked = useIsLargeText() || width < MIN_SINGLE_LINE_WIDTH;
+  const isStacked = useIsCompact();
   return (
     <ListGroup>
       {RATING_FIELDS.map((field) => (

@@ -67,14 +67,12 @@ function RecordActions({ recordId }: { recordId: string }): ReactNode {
       <Button
         label="Salon View"
         icon="expand"
-        className="px-2"
         onPress={() => router.navigate({ pathname: "/salon-view", params: { recordId } })}
       />
       <Button
         label="Wear Again"
         icon="repeat"
         variant="secondary"
-        className="px-2"
         onPress={() => router.navigate({ pathname: "/editor", params: { sourceRecordId: recordId } })}
       />
     </ButtonRow>

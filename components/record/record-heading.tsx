@@ -21,7 +21,7 @@ export function RecordHeading({ record }: { record: ManicureRecord }): ReactNode
   return (
     <View className="gap-3">
       <View>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.6}>
+        <Text role="heading" variant="title">
           {formatDisplayDate(record.date, "long")}
         </Text>
         {visitParts.length > 0 && (

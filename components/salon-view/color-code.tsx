@@ -4,6 +4,7 @@ import { LetteredSwatch } from "@/components/nails/color-letter";
 import { NailSwatch } from "@/components/ui/nail-swatch";
 import { Text } from "@/components/ui/text";
 import { getPolishName, type PolishColor } from "@/domain/color";
+import { getColorFamily } from "@/domain/color-family";
 import { formatColorPositions } from "@/domain/nail-labels";
 import type { RecordFields } from "@/domain/record";
 
@@ -20,6 +21,8 @@ interface ColorCodeProps {
 export function ColorCode({ color, letter, record }: ColorCodeProps): ReactNode {
   const name = getPolishName(color);
   const brand = color.brand === name ? "" : color.brand;
+  // A hex value alone tells a technician little.
+  const description = name === color.hex ? getColorFamily(color.hex) : brand;
   const positions = formatColorPositions(record.nails, color.id);
   return (
     <View
@@ -34,12 +37,12 @@ export function ColorCode({ color, letter, record }: ColorCodeProps): ReactNode 
         <LetteredSwatch letter={letter} hex={color.hex} shape={record.shape} height={SWATCH_HEIGHT} />
       )}
       <View className="flex-1">
-        <Text variant="title" weight="semibold" maxFontSizeMultiplier={1.6}>
+        <Text variant="title" weight="semibold">
           {name}
         </Text>
-        {(brand !== "" || positions !== null) && (
+        {(description !== "" || positions !== null) && (
           <Text variant="callout" color="muted">
-            {[brand, positions].filter(Boolean).join(" · ")}
+            {[description, positions].filter(Boolean).join(" · ")}
           </Text>
         )}
       </View>

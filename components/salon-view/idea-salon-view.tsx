@@ -9,7 +9,7 @@ export function IdeaSalonView({ idea: { photos, title, notes } }: { idea: Idea }
     <SalonLayout photos={photos}>
       <View className="gap-2">
         {title !== "" && (
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="display">
             {title}
           </Text>
         )}

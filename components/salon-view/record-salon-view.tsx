@@ -4,6 +4,7 @@ import { HandDiagram } from "@/components/nails/hand-diagram";
 import { NoteLegend } from "@/components/nails/note-legend";
 import { ColorCode } from "@/components/salon-view/color-code";
 import { SalonLayout } from "@/components/salon-view/salon-layout";
+import { ShadeShowcase } from "@/components/salon-view/shade-showcase";
 import { Text } from "@/components/ui/text";
 import { formatDisplayDate } from "@/domain/calendar-date";
 import { getColorLetter } from "@/domain/nail-labels";
@@ -28,6 +29,7 @@ export function RecordSalonView({ record }: { record: ManicureRecord }): ReactNo
   }
   return (
     <SalonLayout photos={photos} hasCompactPhotos={nails.length > 0 || colors.length > 2}>
+      {photos.length === 0 && nails.length === 0 && colors.length > 0 && <ShadeShowcase {...record} />}
       {colors.length > 0 && (
         <View className="gap-2.5">
           {colors.map((color, index) => (
@@ -40,15 +42,10 @@ export function RecordSalonView({ record }: { record: ManicureRecord }): ReactNo
           ))}
         </View>
       )}
-      {(styleLabels.length > 0 || technique !== "") && (
-        <View className="gap-1">
-          {styleLabels.length > 0 && (
-            <Text variant="heading" weight="semibold">
-              {styleLabels.join(" · ")}
-            </Text>
-          )}
-          {technique !== "" && <Text>{technique}</Text>}
-        </View>
+      {styleLabels.length > 0 && (
+        <Text variant="heading" weight="semibold">
+          {styleLabels.join(" · ")}
+        </Text>
       )}
       {nails.length > 0 && (
         <View className="gap-3">
@@ -56,6 +53,7 @@ export function RecordSalonView({ record }: { record: ManicureRecord }): ReactNo
           <NoteLegend nails={nails} isLarge />
         </View>
       )}
+      {technique !== "" && <Text>{technique}</Text>}
     </SalonLayout>
   );
 }

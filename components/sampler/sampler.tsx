@@ -1,5 +1,5 @@
 import { type ReactNode, useRef, useState } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Viewport } from "@/components/photos/viewport";
 import { PhotoChoices } from "@/components/sampler/photo-choices";
 import { SampleReadout } from "@/components/sampler/sample-readout";
@@ -55,7 +55,7 @@ export function Sampler({ request, initialPhoto }: { request: SamplerRequest; in
       footer={<Button label={confirmLabel} isDisabled={hex === null} onPress={() => closeSampler(hex)} />}
     >
       {status === "failed" ? (
-        <ScrollView contentContainerClassName="grow">
+        <ScrollView contentContainerClassName="grow px-4">
           <EmptyState
             icon="photo"
             title="This photo won’t open"
@@ -78,7 +78,11 @@ export function Sampler({ request, initialPhoto }: { request: SamplerRequest; in
         </Viewport>
       )}
       {photos.length > 1 && <PhotoChoices photos={photos} selectedPhotoId={photo.id} onSelect={selectPhoto} />}
-      {status !== "failed" && <SampleReadout hex={hex} currentHex={currentHex} isDecoding={status === "decoding"} />}
+      {status === "failed" ? (
+        <View className="h-4" />
+      ) : (
+        <SampleReadout hex={hex} currentHex={currentHex} isDecoding={status === "decoding"} />
+      )}
     </Screen>
   );
 }

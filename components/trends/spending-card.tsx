@@ -5,6 +5,7 @@ import { SpendingChart } from "@/components/trends/spending-chart";
 import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
+import { useIsLargeText } from "@/components/ui/theme";
 import { formatMoney } from "@/domain/currency";
 import { formatCount } from "@/domain/text";
 import { getMonthlyAverage, type Spending } from "@/domain/trends";
@@ -12,6 +13,7 @@ import { useAdapters } from "@/hooks/use-adapters";
 
 export function SpendingCard({ spending }: { spending: Spending }): ReactNode {
   const { locale } = useAdapters();
+  const isLargeText = useIsLargeText();
   const { currency, months, totalAmount, otherCurrencyRecordCount } = spending;
   const formatAmount = (minorUnits: number): string => formatMoney(minorUnits, currency, locale.languageTag);
 
@@ -21,7 +23,7 @@ export function SpendingCard({ spending }: { spending: Spending }): ReactNode {
         {months.some(({ amount }) => amount !== null) ? (
           <>
             <View accessible>
-              <Text variant="title">{formatAmount(totalAmount)}</Text>
+              <Text variant={isLargeText ? "heading" : "title"}>{formatAmount(totalAmount)}</Text>
               <Text variant="footnote" color="muted">
                 {`Last 12 months · ${formatAmount(getMonthlyAverage(spending))} a month`}
               </Text>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { ChartCanvas } from "@/components/trends/chart-canvas";
 import { getMonthColumn, MonthAxis } from "@/components/trends/month-axis";
 import { playHaptic } from "@/components/ui/haptics";
+import { IconButton } from "@/components/ui/icon-button";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useThemeColor } from "@/components/ui/theme";
@@ -28,6 +29,12 @@ export function SpendingChart({ months, formatAmount }: SpendingChartProps): Rea
   const pressedIndex = months.findIndex(({ month }) => month === pressedMonth);
   const selectedIndex = pressedIndex === -1 ? months.findLastIndex(({ amount }) => amount !== null) : pressedIndex;
   const maxAmount = Math.max(1, ...months.map(({ amount }) => amount ?? 0));
+  const selectedMonth = months[selectedIndex]?.month;
+
+  function selectMonth(index: number): void {
+    playHaptic("selection");
+    setPressedMonth(months[index]?.month ?? null);
+  }
 
   return (
     <View>
@@ -39,17 +46,14 @@ export function SpendingChart({ months, formatAmount }: SpendingChartProps): Rea
         </Text>
         <View style={{ flexGrow: months.length - 1 - selectedIndex }} />
       </View>
-      <View className="h-31 flex-row">
+      <View role="group" aria-label="Spending by month" className="h-31 flex-row">
         {months.map(({ month, amount }, index) => (
           <Pressable
             key={month}
             aria-label={`${formatMonth(month, "monthAndYear")}, ${formatAmount(amount ?? 0)}`}
             aria-selected={index === selectedIndex}
             feedback="highlight"
-            onPress={() => {
-              playHaptic("selection");
-              setPressedMonth(month);
-            }}
+            onPress={() => selectMonth(index)}
             className="flex-1 rounded-lg"
           />
         ))}
@@ -77,7 +81,27 @@ export function SpendingChart({ months, formatAmount }: SpendingChartProps): Rea
           }
         </ChartCanvas>
       </View>
-      <MonthAxis months={months} selectedMonth={months[selectedIndex]?.month} />
+      <MonthAxis months={months} selectedMonth={selectedMonth} />
+      {/* A bar is narrower than 44 points, so these buttons reach every month too. */}
+      <View className="-mb-2 flex-row items-center">
+        <IconButton
+          icon="chevron-left"
+          variant="plain"
+          aria-label="Previous month"
+          disabled={selectedIndex === 0}
+          onPress={() => selectMonth(selectedIndex - 1)}
+        />
+        <Text variant="subhead" weight="medium" aria-live="polite" className="flex-1 text-center">
+          {selectedMonth && formatMonth(selectedMonth, "monthAndYear")}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          variant="plain"
+          aria-label="Next month"
+          disabled={selectedIndex === months.length - 1}
+          onPress={() => selectMonth(selectedIndex + 1)}
+        />
+      </View>
     </View>
   );
 }

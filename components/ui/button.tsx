@@ -4,7 +4,7 @@ import { Icon } from "@/components/ui/icon";
 import type { IconName } from "@/components/ui/icon-names";
 import { Pressable } from "@/components/ui/pressable";
 import { Text, type TextColor } from "@/components/ui/text";
-import { mergeClassNames, useThemeColor } from "@/components/ui/theme";
+import { mergeClassNames, useIsCompact, useThemeColor } from "@/components/ui/theme";
 
 const VARIANTS = {
   primary: { className: "bg-primary", color: "on-primary" },
@@ -12,6 +12,8 @@ const VARIANTS = {
   destructive: { className: "bg-fill", color: "destructive" },
   plain: { className: "", color: "primary" },
 } satisfies Record<string, { className: string; color: TextColor }>;
+
+const DISABLED_APPEARANCE = { className: "bg-fill", color: "muted" } as const;
 
 const SIZES = {
   large: { className: "min-h-13 rounded-2xl px-4", textVariant: "body" },
@@ -23,6 +25,7 @@ interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   size?: keyof typeof SIZES;
+  /** Omitted in a compact layout, where it would make the label wrap. */
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
@@ -42,7 +45,8 @@ export function Button({
   "aria-label": accessibleLabel,
   className,
 }: ButtonProps): ReactNode {
-  const { color } = VARIANTS[variant];
+  const { color, className: surfaceClassName } = isDisabled ? DISABLED_APPEARANCE : VARIANTS[variant];
+  const visibleIcon = useIsCompact() ? undefined : icon;
   const indicatorColor = useThemeColor(color);
   return (
     <Pressable
@@ -52,13 +56,16 @@ export function Button({
       onPress={() => onPress()}
       className={mergeClassNames(
         "flex-row items-center justify-center gap-2 border-continuous py-2",
-        VARIANTS[variant].className,
+        surfaceClassName,
         SIZES[size].className,
-        isDisabled && "opacity-40",
         className,
       )}
     >
-      {isBusy ? <ActivityIndicator color={indicatorColor} /> : icon && <Icon name={icon} size={20} color={color} />}
+      {isBusy ? (
+        <ActivityIndicator color={indicatorColor} />
+      ) : (
+        visibleIcon && <Icon name={visibleIcon} size={20} color={color} />
+      )}
       <Text variant={SIZES[size].textVariant} weight="semibold" color={color} className="shrink text-center">
         {label}
       </Text>

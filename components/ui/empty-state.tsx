@@ -14,10 +14,10 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Centers itself in the free space of a scroll view, which it needs at large text sizes. */
+/** Centers itself in the free space of a scroll view, which it needs at large text sizes. The parent sets the margin. */
 export function EmptyState({ title, message, icon, illustration, children }: EmptyStateProps): ReactNode {
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-8">
+    <View className="grow items-center justify-center gap-2 py-8">
       {illustration}
       {icon && (
         <View className="mb-3 size-20 items-center justify-center rounded-full bg-primary-tint">
@@ -27,7 +27,7 @@ export function EmptyState({ title, message, icon, illustration, children }: Emp
       <Text role="heading" variant="title" className="text-center">
         {title}
       </Text>
-      <Text variant="callout" color="muted" className="max-w-80 text-center">
+      <Text variant="callout" color="muted" className="max-w-76 text-center">
         {message}
       </Text>
       {children && <View className="mt-4 w-full max-w-72 gap-2.5">{children}</View>}

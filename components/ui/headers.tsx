@@ -4,7 +4,6 @@ import { IconButton } from "@/components/ui/icon-button";
 import { closeScreen } from "@/components/ui/navigation";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { useIsLargeText } from "@/components/ui/theme";
 
 /** Headers do not scroll, so their text grows less than the content, as in the system's navigation bars. */
 const MAX_HEADER_FONT_SCALE = 1.3;
@@ -59,11 +58,9 @@ interface ModalHeaderProps {
 
 /** The header of a modal screen or a sheet. */
 export function ModalHeader({ title, cancelAction, confirmAction }: ModalHeaderProps): ReactNode {
-  // Equal sides center the title. At large text sizes, each side takes the width of its label instead.
-  const sideClasses = useIsLargeText() ? "grow" : "min-w-18 flex-1";
   return (
     <View className="min-h-14 flex-row items-center gap-2 px-4">
-      <View className={`${sideClasses} items-start`}>{cancelAction && <HeaderButton {...cancelAction} />}</View>
+      <View className="min-w-19 flex-1 items-start">{cancelAction && <HeaderButton {...cancelAction} />}</View>
       <Text
         role="heading"
         weight="semibold"
@@ -72,7 +69,7 @@ export function ModalHeader({ title, cancelAction, confirmAction }: ModalHeaderP
       >
         {title}
       </Text>
-      <View className={`${sideClasses} items-end`}>
+      <View className="min-w-19 flex-1 items-end">
         {confirmAction && <HeaderButton {...confirmAction} weight="semibold" />}
       </View>
     </View>
@@ -81,7 +78,7 @@ export function ModalHeader({ title, cancelAction, confirmAction }: ModalHeaderP
 
 function HeaderButton({ label, onPress, weight }: HeaderAction & { weight?: "semibold" }): ReactNode {
   return (
-    <Pressable aria-label={label} onPress={() => onPress()} className="min-h-11 min-w-11 justify-center">
+    <Pressable aria-label={label} onPress={() => onPress()} className="min-h-11 min-w-11 items-end justify-center">
       <Text color="primary" weight={weight} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {label}
       </Text>

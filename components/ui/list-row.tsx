@@ -13,6 +13,7 @@ interface ListRowProps extends Partial<Pick<PressableProps, "aria-label" | "aria
   subtitle?: string;
   /** Muted text at the end of the row. It moves below the title at large text sizes. */
   value?: string;
+  /** Omitted at large text sizes, to leave the width to the text. */
   icon?: IconName;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. Pass null for no accessory. */
@@ -37,7 +38,7 @@ export function ListRow({
   const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <Icon name={icon} color={color === "destructive" ? color : "primary"} />}
+      {icon && !isLargeText && <Icon name={icon} color={color === "destructive" ? color : "primary"} />}
       {leading}
       <View className={isLargeText ? "flex-1" : "flex-1 flex-row items-center justify-between gap-3"}>
         <View className="shrink">
@@ -51,9 +52,11 @@ export function ListRow({
           ) : null}
         </View>
         {value ? (
-          <Text color="muted" numberOfLines={isLargeText ? undefined : 1} className={isLargeText ? "" : "max-w-[62%]"}>
-            {value}
-          </Text>
+          <View className={isLargeText ? "" : "max-w-[66%]"}>
+            <Text color="muted" numberOfLines={isLargeText ? undefined : 1}>
+              {value}
+            </Text>
+          </View>
         ) : null}
       </View>
       {trailing === undefined ? onPress && <Icon name="chevron-right" color="muted" /> : trailing}

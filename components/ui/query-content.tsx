@@ -6,7 +6,7 @@ import type { QueryResult } from "@/hooks/use-database-query";
 
 export function LoadFailure({ onRetry }: { onRetry: () => void }): ReactNode {
   return (
-    <EmptyState icon="warning" title="Couldn’t load this" message="Nothing was changed. Give it another try.">
+    <EmptyState icon="warning" title="Couldn’t load this" message={"Nothing was changed.\nGive it another try."}>
       <Button label="Retry" onPress={onRetry} />
     </EmptyState>
   );

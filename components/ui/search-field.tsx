@@ -3,19 +3,24 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { TextInput, type TextInputProps } from "@/components/ui/text-input";
+import { useIsLargeText } from "@/components/ui/theme";
 
 interface SearchFieldProps extends TextInputProps {
   value: string;
+  /** Replaces `placeholder` at large text sizes, where only about ten letters fit. */
+  shortPlaceholder?: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField(props: SearchFieldProps): ReactNode {
+export function SearchField({ placeholder, shortPlaceholder = "Search", ...props }: SearchFieldProps): ReactNode {
   const { value, onChangeText } = props;
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row items-center gap-2 rounded-2xl border-continuous bg-fill pl-3">
       <Icon name="search" size={20} color="muted" />
       <TextInput
         role="searchbox"
+        placeholder={isLargeText ? shortPlaceholder : placeholder}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -10,12 +10,12 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode {
   return (
-    <View className="flex-row items-center justify-between px-1 py-2">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 px-1 py-2">
       <Text role="heading" variant="label" color="muted" className="shrink">
         {title}
       </Text>
       {/* The negative margins keep the 44-point target from making the header taller. */}
-      {action && <Button {...action} variant="plain" size="small" className="-my-3.5 -mr-3" />}
+      {action && <Button {...action} variant="plain" size="small" className="-mx-3 -my-3.5" />}
     </View>
   );
 }

@@ -42,7 +42,7 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <Pressable aria-label="Dismiss" onPress={onClose} className="absolute inset-0 bg-scrim/50 active:scale-100" />
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1, marginTop: topInset + 24 }}>
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1, marginTop: topInset + 8 }}>
         {/* Fills the height, because the animation keeps its first target position when the content grows meanwhile. */}
         <Animated.View
           entering={SlideInDown.duration(240)}

@@ -51,7 +51,7 @@ export function StarRating({ label, value, onChange, starSize = 28 }: StarRating
           onPress={() => changeRating(rating === value ? null : rating)}
           className="min-h-11 min-w-11 items-center justify-center p-1 active:scale-90"
         >
-          <Stars filledCount={rating <= filledCount ? 1 : 0} totalCount={1} size={starSize} />
+          <Stars filledCount={rating <= filledCount ? 1 : 0} totalCount={1} size={starSize} hasOutline />
         </Pressable>
       ))}
     </View>

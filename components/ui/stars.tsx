@@ -16,12 +16,20 @@ interface StarsProps {
   totalCount?: number;
   /** The width and height of one star. */
   size?: number;
+  /** Outlines the empty stars, for the contrast that a control needs. */
+  hasOutline?: boolean;
 }
 
 /** A decorative row of stars in one SVG view, which is cheap enough for list cells. */
-export function Stars({ filledCount, totalCount = RATING_VALUES.length, size = 13 }: StarsProps): ReactNode {
+export function Stars({
+  filledCount,
+  totalCount = RATING_VALUES.length,
+  size = 13,
+  hasOutline = false,
+}: StarsProps): ReactNode {
   const filledColor = useThemeColor("star");
   const emptyColor = useThemeColor("border");
+  const outlineColor = useThemeColor(hasOutline ? "muted" : "border");
   const values = RATING_VALUES.slice(0, totalCount);
   return (
     <Svg
@@ -33,7 +41,11 @@ export function Stars({ filledCount, totalCount = RATING_VALUES.length, size = 1
       aria-hidden
     >
       <Path d={buildStarPaths(values.slice(0, filledCount))} fill={filledColor} stroke={filledColor} />
-      <Path d={buildStarPaths(values.slice(filledCount))} fill={emptyColor} stroke={emptyColor} />
+      <Path
+        d={buildStarPaths(values.slice(filledCount))}
+        fill={hasOutline ? "none" : emptyColor}
+        stroke={outlineColor}
+      />
     </Svg>
   );
 }

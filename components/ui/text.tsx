@@ -14,6 +14,13 @@ const VARIANT_CLASSES = {
   label: "font-sans-semibold text-label tracking-wide uppercase",
 };
 
+/** As in the system's type scale, a title grows less than body text, so that its words still fit on a line. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof VARIANT_CLASSES, number>> = {
+  display: 1.4,
+  title: 1.6,
+  heading: 1.8,
+};
+
 const WEIGHT_CLASSES = {
   medium: "font-sans-medium",
   semibold: "font-sans-semibold",
@@ -41,6 +48,7 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = "body", weight, color = "foreground", className, ...props }: TextProps): ReactNode {
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       className={mergeClassNames(
         VARIANT_CLASSES[variant],
         weight && WEIGHT_CLASSES[weight],

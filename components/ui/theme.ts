@@ -20,6 +20,7 @@ export type ColorToken =
   | "on-scrim";
 
 const LARGE_FONT_SCALE = 1.35;
+const MIN_REGULAR_WIDTH = 340;
 
 const mergeTailwindClasses = extendTailwindMerge<"border-curve">({
   extend: {
@@ -42,4 +43,10 @@ export function useThemeColor(token: ColorToken): string {
 /** Returns true when the system text size is so large that side-by-side layouts must stack. */
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}
+
+/** Returns true when a line holds little text, because the screen is narrow or the text is enlarged. */
+export function useIsCompact(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
 }

@@ -72,7 +72,7 @@ function DoneIdeaRow({ idea, record }: DoneIdea): ReactNode {
   const isLargeText = useIsLargeText();
   return (
     <View className="flex-row items-center pr-1">
-      <View className="flex-1">
+      <View className="-mr-4 flex-1">
         <ListRow
           title={title}
           titleWeight="semibold"

@@ -32,6 +32,7 @@ textarea:focus,
 
 textarea {
   resize: none;
+  field-sizing: content;
 }
 
 html {

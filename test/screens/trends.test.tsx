@@ -186,6 +186,19 @@ describe("spending", () => {
     expect(screen.getByText("$45.50")).toBeOnTheScreen();
   });
 
+  test("Next month selects the bar after the selected one", async () => {
+    await renderTrends(PRICED_RECORDS);
+    await pressButton("April 2024, $45.50");
+    await pressButton("Next month");
+    expect(screen.getByRole("button", { name: "May 2024, $0" })).toBeSelected();
+  });
+
+  test("Previous month is disabled at the first bar", async () => {
+    await renderTrends(PRICED_RECORDS);
+    await pressButton("April 2024, $45.50");
+    expect(screen.getByRole("button", { name: "Previous month" })).toBeDisabled();
+  });
+
   test("the total follows the default currency", async () => {
     await renderTrends(PRICED_RECORDS);
     await act(() => updateSettings({ defaultCurrency: "EUR" }));
