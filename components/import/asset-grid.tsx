@@ -51,7 +51,6 @@ export function AssetGrid({ year, header }: { year: number | null; header: React
     <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
       {header}
       <View className="grow px-4">
-        {" "}
         {failedQuery ? (
           <LoadFailure onRetry={failedQuery.retry} />
         ) : (
