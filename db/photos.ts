@@ -63,6 +63,15 @@ export function listFileNamesOfOwner(transaction: Transaction, ownerId: string):
   );
 }
 
+/** Maps the id of each stored photo of the record or idea `ownerId` to its file name. */
+export async function readFileNamesByPhotoId(transaction: Transaction, ownerId: string): Promise<Map<string, string>> {
+  const rows = await transaction.execute<{ id: string; file_name: string }>(
+    "SELECT id, file_name FROM photos WHERE record_id = ? OR idea_id = ?",
+    [ownerId, ownerId],
+  );
+  return new Map(rows.map((row) => [row.id, row.file_name]));
+}
+
 /** Returns those of `fileNames` that no photo row and no draft references. */
 export function listUnreferencedFileNames(
   transaction: Transaction,

@@ -1,11 +1,11 @@
 import type { Adapters } from "@/adapters/adapters";
 import type { DatabaseOperation, Transaction } from "@/adapters/database";
 import { deleteDraft } from "@/db/drafts";
-import { listFileNamesOfOtherOwners, listFileNamesOfOwner } from "@/db/photos";
+import { listFileNamesOfOtherOwners, listFileNamesOfOwner, readFileNamesByPhotoId } from "@/db/photos";
 import { UserError } from "@/domain/errors";
 import { getPhotoFileName, getThumbnailFileName, type Photo } from "@/domain/photo";
 import { assertDiskSpace } from "@/services/disk-space";
-import { deletePhotoFiles, releasePhotoFiles } from "@/services/photo-cleanup";
+import { releasePhotoFiles } from "@/services/photo-cleanup";
 
 /**
  * Runs `operation` and deletes the draft of the record or idea `ownerId` in one transaction. Then deletes the files
@@ -40,19 +40,22 @@ export async function commitWithPhotos(
     listFileNamesOfOtherOwners(transaction, owner.id, fileNames),
   );
   const copyFileNames = new Map([...sharedFileNames].map((name) => [name, getPhotoFileName(adapters.generateId())]));
-  const photos = owner.photos.map((photo) => ({
-    ...photo,
-    fileName: copyFileNames.get(photo.fileName) ?? photo.fileName,
-  }));
 
   try {
     for (const [sourceFileName, targetFileName] of copyFileNames) {
       await copyPhotoFiles(adapters, sourceFileName, targetFileName);
     }
-    await commitAndReleasePhotos(adapters, owner.id, (transaction) => writeRows(transaction, photos));
-  } catch (error) {
-    await deletePhotoFiles(adapters, copyFileNames.values());
-    throw error;
+    await commitAndReleasePhotos(adapters, owner.id, async (transaction) => {
+      // A stored photo keeps its file: after a first save of the same draft, the file in the draft can be deleted.
+      const storedFileNames = await readFileNamesByPhotoId(transaction, owner.id);
+      const photos = owner.photos.map((photo) => ({
+        ...photo,
+        fileName: storedFileNames.get(photo.id) ?? copyFileNames.get(photo.fileName) ?? photo.fileName,
+      }));
+      await writeRows(transaction, photos);
+    });
+  } finally {
+    await releasePhotoFiles(adapters, copyFileNames.values());
   }
 }
 

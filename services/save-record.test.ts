@@ -124,6 +124,14 @@ describe("Wear Again", () => {
     expect(adapters.photoStorage.hasFile(copy.photos[0].fileName)).toBe(true);
   });
 
+  test("keeps its copies when the draft is saved again after the source was deleted", async () => {
+    await saveRecord(adapters, draft);
+    await deleteRecord(adapters, source.id);
+    await saveRecord(adapters, draft);
+    const [copy] = await readRecords(adapters);
+    expect(adapters.photoStorage.getFileNames()).toEqual(getStoredFileNames(copy.photos[0].fileName).sort());
+  });
+
   test("names the cause when a source file is missing", async () => {
     await adapters.photoStorage.deleteFile(source.photos[0].fileName);
     await expect(saveRecord(adapters, draft)).rejects.toThrow("no longer on this phone");
