@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { listJournalPage } from "@/db/journal";
 import { saveRecord } from "@/services/save-record";
 import { buildColor } from "@/test/support/builders";
-import { buildDraft, readRecords } from "@/test/support/drafts";
+import { buildDraft, readDrafts, readRecords, seedDraft } from "@/test/support/drafts";
 import { createTestAdapters } from "@/test/support/test-adapters";
 
 /** Saves a record that has `text` in a salon, a tag, a polish, a nail note and the notes. */
@@ -37,6 +37,12 @@ test.each([
       nails: [{ note: expectedText }],
     },
   ]);
+});
+
+test("a draft keeps NUL and unpaired surrogates as typed", async () => {
+  const adapters = await createTestAdapters();
+  const draft = await seedDraft(adapters, {}, { notes: "a\0b\uD83D" });
+  expect(await readDrafts(adapters)).toEqual([draft]);
 });
 
 test("a search for any saved sequence of UTF-16 code units finds its record", async () => {

@@ -143,6 +143,7 @@ export const JOURNAL_COMMANDS = [
 
   defineCommand("moveToNewDevice", {}, async (model, system) => {
     const archive = await saveArchive(system.device);
+    system.device.connection.close();
     system.device = await createTestDevice();
     await restoreArchive(system.device, archive);
     model.recordDrafts.clear();

@@ -135,7 +135,10 @@ export function replaceModelName(model: Model, table: NameTable, oldName: string
   model[table] = replaceNames(model[table]);
   for (const owner of [...model.records.values(), ...model.ideas.values(), ...draftFields]) {
     if (table === "tags") {
-      owner.tagNames = replaceNames(owner.tagNames);
+      // On a stored owner that has both tags of a merge, the target keeps its own position.
+      const hasTarget =
+        !draftFields.includes(owner) && owner.tagNames.some((name) => name === newName && name !== oldName);
+      owner.tagNames = replaceNames(owner.tagNames.filter((name) => !hasTarget || name !== oldName));
     } else if ("salonName" in owner && owner.salonName !== null) {
       owner.salonName = replaceName(owner.salonName);
     }

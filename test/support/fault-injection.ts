@@ -101,7 +101,9 @@ export async function expectRecoveryAtEachStep<Result>(faultTest: FaultTest<Resu
       return;
     }
     try {
-      await verifyState(fault.endsProcess ? await restartDevice(device) : faultyDevice, outcome);
+      const currentDevice = fault.endsProcess ? await restartDevice(device) : faultyDevice;
+      await verifyState(currentDevice, outcome);
+      currentDevice.connection.close();
     } catch (cause) {
       throw new Error(`Wrong state after ${fault.name} at step ${stepIndex}: ${stepNames[stepIndex]}`, { cause });
     }

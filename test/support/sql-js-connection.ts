@@ -4,6 +4,8 @@ import type { SqlConnection, SqlValue } from "@/adapters/database";
 export interface SqlJsConnection extends SqlConnection {
   /** Returns the database file. sql.js reopens the database to export it, which turns foreign keys off. */
   exportBytes(): Uint8Array;
+  /** Frees the WebAssembly memory, which holds about 1,300 open databases. */
+  close(): void;
 }
 
 let enginePromise: Promise<SqlJsStatic> | undefined;
@@ -30,5 +32,6 @@ export async function openSqlJsConnection(fileBytes?: Uint8Array): Promise<SqlJs
       }
     },
     exportBytes: () => database.export(),
+    close: () => database.close(),
   };
 }

@@ -47,6 +47,7 @@ export async function restartDevice(device: TestDevice): Promise<TestDevice> {
   // SQLite rolls back an open transaction when the next process opens the file. sql.js refuses to export during one.
   await device.connection.executeScript("ROLLBACK").catch(() => undefined);
   const newDevice = { ...device, ...(await openDatabase(device.connection.exportBytes())) };
+  device.connection.close();
   await runLaunchTasks(newDevice);
   return newDevice;
 }
