@@ -1,10 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { loadSettings } from "@/services/settings";
 
-jest.mock("@react-native-async-storage/async-storage", () =>
-  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
-);
-
 const locale = { languageTag: "de-DE", regionCode: "DE", currencyCode: "EUR", decimalSeparator: "," };
 
 async function loadStoredText(text: string) {

@@ -3,3 +3,7 @@ jest.mock("@shopify/react-native-skia", () => {
   const headlessSkia = require("@shopify/react-native-skia/lib/commonjs/headless");
   return { ...headlessSkia, ...headlessSkia.getSkiaExports() };
 });
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
