@@ -62,7 +62,10 @@ export function truncateGraphemes(text: string, maxGraphemeCount: number): strin
   return [...splitGraphemes(text)].slice(0, maxGraphemeCount).join("");
 }
 
+/** `toLocaleString` creates a native formatter on each call, and every card and star has a count in its label. */
+const COUNT_FORMAT = new Intl.NumberFormat("en-US");
+
 /** Formats an English count, such as "1 photo" or "2,000 photos". Hermes has no `Intl.PluralRules`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
+  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }

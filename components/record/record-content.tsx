@@ -49,10 +49,10 @@ export function RecordContent({ detail }: { detail: RecordDetail }): ReactNode {
           </View>
         )}
         <View className="gap-3 px-4 pt-4 pb-6">
-          <RecordHeading record={record} />
+          <RecordHeading record={detail.record} />
           {isBareRecord(record) && <AddDetailsCard isImported={record.imported} onEdit={openEditor} />}
           <RatingRows ratings={record} onChange={changeRating} />
-          <RecordSections record={record} />
+          <RecordSections record={detail.record} />
           <RecordOrigin sourceRecord={detail.sourceRecord} idea={detail.idea} />
           <DeleteRecordButton record={record} />
         </View>

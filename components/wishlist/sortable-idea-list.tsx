@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { type AnimatedRef, useAnimatedStyle, useReducedMotion } from "react-native-reanimated";
@@ -28,6 +29,7 @@ export function SortableIdeaList({
 }: SortableIdeaListProps): ReactNode {
   const isMotionReduced = useReducedMotion();
   const bottomPadding = useBottomPadding();
+  const isFocused = useIsFocused();
   return (
     <Sortable.Grid
       data={ideas}
@@ -40,6 +42,8 @@ export function SortableIdeaList({
       rowGap={rowGap}
       customHandle
       scrollableRef={scrollViewRef}
+      // Auto-scroll runs a callback on every frame from the moment it mounts, and a tab stays mounted when it is left.
+      autoScrollEnabled={isFocused}
       autoScrollActivationOffset={[AUTO_SCROLL_OFFSET, AUTO_SCROLL_OFFSET + bottomPadding]}
       overDrag="vertical"
       dragActivationDelay={0}
