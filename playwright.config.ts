@@ -3,7 +3,20 @@ import which from "which";
 
 const PORT = 8090;
 
-/** The address of a preview that is already running. When unset, the tests start their own. */
+const DISABLED_FEATURES = [
+  // Each browser context would render the address bar's popups, which costs a second of CPU time per test.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  // The flag replaces Playwright's own list, so its entries that affect requests and navigation are repeated.
+  "AimEnabled",
+  "HttpsUpgrades",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+];
+
+/** The address of a preview that is already running. When unset, the tests export and serve their own. */
 const previewUrl = process.env.PREVIEW_URL;
 
 function findChromium(): string {
@@ -21,12 +34,11 @@ process.env.PREVIEW_RUN_ID ??= String(process.pid);
 
 export default defineConfig({
   testDir: "test/browser",
-  globalSetup: "./test/browser/support/compile-bundle.ts",
   // A run empties its output directory, so concurrent runs against one preview need one each.
   outputDir: `test-results/${previewUrl ? `run-${process.env.PREVIEW_RUN_ID}` : "default"}`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: previewUrl ? 1 : "50%",
+  workers: previewUrl ? 1 : 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: "list",
@@ -45,17 +57,17 @@ export default defineConfig({
         "--disable-background-networking",
         "--disable-component-update",
         "--disable-sync",
+        `--disable-features=${DISABLED_FEATURES.join(",")}`,
       ],
     },
   },
   webServer: previewUrl
     ? undefined
     : {
-        // Development mode: --no-dev serves no CSS, and expo serve answers 404 on every route but the root.
-        command: `expo start dev --port ${PORT}`,
+        command: `npm run preview -- --port ${PORT}`,
+        cwd: __dirname,
         port: PORT,
-        // CI turns off file watching.
-        env: { CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-        timeout: 120_000,
+        env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+        timeout: 300_000,
       },
 });
