@@ -2,6 +2,7 @@ import { fireEvent, render, screen, userEvent } from "@testing-library/react-nat
 import { Platform } from "react-native";
 import { NativeDatePicker } from "@/adapters/expo/date-picker";
 
+jest.mock("expo-router", () => ({ useIsFocused: () => true }));
 jest.mock("@expo/ui/community/datetime-picker", () => {
   const { View } = require("react-native");
   return { DateTimePicker: (props) => <View aria-label="Calendar" {...props} /> };

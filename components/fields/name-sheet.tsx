@@ -26,7 +26,7 @@ interface NameSheetProps {
   onClose: () => void;
 }
 
-/** Picks stored salons or tags, or takes a new name. Mount it to open it. Closing it keeps a typed name. */
+/** Picks stored salons or tags, or takes a new name. Mount it to open it. Closing it keeps a typed name, unless the text is a search that has matches. */
 export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose }: NameSheetProps): ReactNode {
   const { title, noun, schema, optionRole } = TABLE_OPTIONS[table];
   const namesQuery = useDatabaseQuery(listNames, table);
@@ -60,6 +60,7 @@ export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose 
   function pressOption(name: string): void {
     if (optionRole === "checkbox" && selectedKeys.has(getNameKey(name))) {
       onDeselect(name);
+      changeText("");
     } else {
       selectName(name);
     }
@@ -70,8 +71,9 @@ export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose 
   }
 
   function closeSheet(): void {
+    const isSearch = existingName === undefined && options.length > 0;
     // Once the error is visible, a second attempt closes the sheet without the refused name.
-    if (error !== undefined || submitText()) {
+    if (isSearch || error !== undefined || submitText()) {
       onClose();
     }
   }

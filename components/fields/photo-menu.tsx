@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { openPhotoViewer } from "@/components/photos/open-photo-viewer";
 import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet";
 import { moveItem } from "@/domain/move-item";
 import { type Photo, PHOTO_ROLE_LABELS, PHOTO_ROLES } from "@/domain/photo";
@@ -43,6 +44,7 @@ export function PhotoMenu({
   }));
   const actions: (SheetAction | false | undefined)[] = [
     ...(showsRoles ? roleActions : []),
+    { label: "View photo", icon: "expand", onPress: () => openPhotoViewer({ photos, initialIndex: index }) },
     onSample && { label: sampleLabel, icon: "eyedropper", onPress: () => onSample(photo) },
     index > 0 && { label: "Move earlier", icon: "arrow-left", onPress: () => onChange(moveItem(photos, photo.id, -1)) },
     index < photos.length - 1 && {

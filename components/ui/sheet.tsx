@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { Modal, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -28,13 +29,15 @@ export function Sheet({
   height = "content",
   children,
 }: SheetProps): ReactNode {
+  // A tap on a reminder can open another screen while the sheet is open.
+  const isFocused = useIsFocused();
   const topInset = useSafeAreaInsets().top;
   const bottomPadding = useBottomPadding();
   const closeAction = { label: closeLabel, onPress: onClose };
   const flexStyle = height === "full" ? { flex: 1 } : { flexShrink: 1 };
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

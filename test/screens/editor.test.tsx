@@ -107,6 +107,28 @@ describe("fields", () => {
     expectText("A salon name can have up to 100 characters.");
   });
 
+  test("closing the salon sheet does not save search text as a salon", async () => {
+    const { adapters } = await renderEdit({ salonName: "Studio Iris" });
+    await pressControl(/^Salon/);
+    await enterText("Find or add a salon", "stu");
+    await pressControl("Done");
+    expect((await saveAndReadRecord(adapters)).salonName).toBe("Studio Iris");
+  });
+
+  test("a sheet hides while another screen covers the editor", async () => {
+    await renderEditor();
+    await pressControl(/^Salon/);
+    await act(() => router.navigate("/rate"));
+    expect(screen.queryByLabelText("Find or add a salon", { includeHiddenElements: true })).toBeNull();
+  });
+
+  test("a photo's menu opens it in the viewer", async () => {
+    const app = await renderEdit();
+    await pressControl(/^Photo 1 of 1/);
+    await pressControl("View photo");
+    expect(app.getPathname()).toBe("/photo-viewer");
+  });
+
   test("closing the tag sheet keeps the typed tag, in its stored spelling", async () => {
     await renderEditor([buildRecord({ tagNames: ["Café"] })]);
     await pressControl("Add tag");
