@@ -1,4 +1,3 @@
-import { usePreventRemove } from "expo-router";
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -9,8 +8,8 @@ import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Text } from "@/components/ui/text";
 import type { BackupProgress } from "@/domain/backup-format";
 import { formatCount } from "@/domain/text";
-import { useAdapters } from "@/hooks/use-adapters";
 import type { BackupOperation } from "@/hooks/use-backup";
+import { useStopGuard } from "@/hooks/use-stop-guard";
 
 const OPERATION_TEXTS = {
   save: {
@@ -45,7 +44,6 @@ export function BackupProgressView({
   isCancelling,
   onCancel,
 }: BackupProgressViewProps): ReactNode {
-  const { dialogs } = useAdapters();
   const texts = OPERATION_TEXTS[operation];
   const { step, completedCount, totalCount } = progress;
   const [start, end] = STEP_RANGES[step];
@@ -54,21 +52,7 @@ export function BackupProgressView({
       ? `${(completedCount + 1).toLocaleString("en-US")} of ${formatCount(totalCount, "photo")}`
       : texts[step];
 
-  async function confirmCancel(): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: texts.stopTitle,
-      message: texts.stopMessage,
-      confirmLabel: "Stop",
-      cancelLabel: "Keep going",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      onCancel();
-    }
-  }
-
-  // The removal is not repeated: the task can finish while the dialog is open, and its outcome must be shown.
-  usePreventRemove(true, () => void confirmCancel());
+  useStopGuard({ title: texts.stopTitle, message: texts.stopMessage, cancelLabel: "Keep going" }, onCancel);
 
   return (
     <ScrollScreen

@@ -1,4 +1,3 @@
-import { usePreventRemove } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -10,7 +9,7 @@ import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { formatCount } from "@/domain/text";
-import { useAdapters } from "@/hooks/use-adapters";
+import { useStopGuard } from "@/hooks/use-stop-guard";
 import type { ImportProgress } from "@/services/import-photos";
 
 const PHOTO_CLASSES = "mb-4 size-56 rounded-3xl border-continuous";
@@ -22,28 +21,20 @@ interface ImportProgressScreenProps {
 }
 
 export function ImportProgressScreen({ progress, onCancel }: ImportProgressScreenProps): ReactNode {
-  const { dialogs } = useAdapters();
-
-  async function confirmCancel(): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
+  // Cancel appears where the Import button was, so without a confirmation a double tap would stop the import.
+  const requestStop = useStopGuard(
+    {
       title: "Stop importing?",
       message: "The photos imported so far stay in your journal.",
-      confirmLabel: "Stop",
       cancelLabel: "Keep importing",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      onCancel();
-    }
-  }
-
-  // The removal is not repeated: the result screen has yet to report the totals and schedule the reminder.
-  usePreventRemove(true, () => void confirmCancel());
+    },
+    onCancel,
+  );
 
   return (
     <ScrollScreen
       header={<ModalHeader title="Import" />}
-      footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
+      footer={<Button label="Cancel" variant="secondary" onPress={requestStop} />}
     >
       <KeepAwake />
       <View className="grow items-center justify-center gap-3 py-8">

@@ -12,8 +12,9 @@ import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/theme";
 import type { LibraryAsset } from "@/domain/library-asset";
 import { useAdapters } from "@/hooks/use-adapters";
+import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useLibraryYears } from "@/hooks/use-library-assets";
-import { clearSelection } from "@/store/import-selection";
+import { clearSelection, useImportSelectionStore } from "@/store/import-selection";
 import { showErrorToast } from "@/store/toast";
 
 interface PhotoSelectionScreenProps {
@@ -26,6 +27,7 @@ export function PhotoSelectionScreen({ isLimited, onImport }: PhotoSelectionScre
   const [year, setYear] = useState<number | null>(null);
   const [isYearMenuVisible, setIsYearMenuVisible] = useState(false);
 
+  useDiscardGuard({ hasChanges: useImportSelectionStore((state) => state.assets.size > 0) });
   useEffect(() => clearSelection, []);
 
   const yearAction = { label: String(year ?? "Year"), onPress: () => setIsYearMenuVisible(true) };

@@ -64,6 +64,16 @@ describe("access", () => {
 });
 
 describe("selection", () => {
+  test("Cancel asks before it drops a selection", async () => {
+    seedLibrary(adapters, TWO_DAYS);
+    await openImport();
+    await pressButton("Select all, May 2023");
+
+    await pressButton("Cancel");
+
+    expect(screen.getByRole("button", { name: "Import 2 photos" })).toBeOnTheScreen();
+  });
+
   test("a photo in the journal is marked, and Select all leaves it out", async () => {
     const [asset] = seedLibrary(adapters, TWO_DAYS);
     await seedRecords(adapters, [
@@ -162,14 +172,24 @@ describe("while the second of two photos is loading", () => {
     expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
     jest.mocked(deactivateKeepAwake).mockClear();
 
+    adapters.dialogs.queueAnswer(true);
     await pressButton("Cancel");
 
     expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
   });
 
+  test("Cancel does not stop the import without a confirmation", async () => {
+    await startImport();
+
+    await pressButton("Cancel");
+
+    expect(await findHeading("Importing")).toBeOnTheScreen();
+  });
+
   test("Cancel keeps the first photo and offers the rest", async () => {
     await startImport();
 
+    adapters.dialogs.queueAnswer(true);
     await pressButton("Cancel");
 
     expect(await findHeading("1 photo imported")).toBeOnTheScreen();
