@@ -4,7 +4,7 @@ import { discardDraft } from "@/services/drafts";
 import { openRecordDraft } from "@/services/open-record-draft";
 import { saveRecord } from "@/services/save-record";
 import { buildIdea, buildPhoto, buildRecord } from "@/test/support/builders";
-import { readDrafts, readRecords, seedDraft } from "@/test/support/drafts";
+import { readDrafts, readRecords, seedDraft, seedDraftPair } from "@/test/support/drafts";
 import { seedRecords } from "@/test/support/seed";
 import { createTestAdapters } from "@/test/support/test-adapters";
 
@@ -71,13 +71,21 @@ describe("openRecordDraft", () => {
 });
 
 test("two drafts of a deleted source save to separate files", async () => {
-  const drafts = [
-    await seedDraft(adapters, { sourceRecordId: record.id }),
-    await seedDraft(adapters, { sourceRecordId: record.id }),
-  ];
+  const drafts = await seedDraftPair(adapters, { sourceRecordId: record.id });
   await deleteRecord(adapters, record.id);
   for (const draft of drafts) {
     await saveRecord(adapters, draft);
   }
   expect(adapters.photoStorage.getFileNames()).toHaveLength(4);
+});
+
+describe("a prefilled draft is continued, so that saving cannot create two records", () => {
+  test.each([
+    ["Wear Again", { sourceRecordId: record.id }],
+    ["Mark as done", { ideaId: "idea" }],
+  ])("by %s", async (_, target) => {
+    await adapters.database.write((transaction) => upsertIdea(transaction, buildIdea({ id: "idea" })));
+    const draft = await seedDraft(adapters, target, { technique: "Typed" });
+    expect(await openRecordDraft(adapters, target, "USD")).toEqual({ draft, isRestored: true });
+  });
 });

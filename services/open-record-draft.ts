@@ -1,5 +1,4 @@
 import type { Adapters } from "@/adapters/adapters";
-import type { Transaction } from "@/adapters/database";
 import { listRecordDrafts } from "@/db/drafts";
 import { getIdea } from "@/db/ideas";
 import { getRecord } from "@/db/record-queries";
@@ -20,9 +19,11 @@ export interface OpenedDraft {
 /** Returns the draft to edit, without storing anything. Resolves to null when `target` no longer exists. */
 export function openRecordDraft(
   { database, clock, locale, generateId }: Pick<Adapters, "database" | "clock" | "locale" | "generateId">,
-  { recordId, draftId, sourceRecordId, ideaId }: EditorTarget,
+  target: EditorTarget,
   defaultCurrency: string,
 ): Promise<OpenedDraft | null> {
+  const { recordId, draftId, sourceRecordId, ideaId } = target;
+
   function startDraft(origin: RecordDraft["origin"], prefill?: Partial<ManicureRecord>): OpenedDraft {
     const currentTime = clock.getCurrentTime();
     const blankRecord = createBlankRecord({
@@ -36,9 +37,10 @@ export function openRecordDraft(
   }
 
   return database.read(async (transaction) => {
-    const existingId = recordId ?? draftId;
+    const storedDraft = (await listRecordDrafts(transaction)).find((draft) => isDraftOfTarget(draft, target));
+    const existingId = storedDraft?.initialRecord.id ?? recordId ?? draftId;
     if (existingId !== undefined) {
-      return openExisting(transaction, existingId, locale.decimalSeparator);
+      return openExisting(await getRecord(transaction, existingId), storedDraft, locale.decimalSeparator);
     }
     if (sourceRecordId !== undefined) {
       const source = await getRecord(transaction, sourceRecordId);
@@ -52,14 +54,20 @@ export function openRecordDraft(
   });
 }
 
-/** A draft has the id of the record that it saves to, so `id` can identify either or both. */
-async function openExisting(
-  transaction: Transaction,
-  id: string,
+/** A draft has the id of the record that it saves to. Wear Again and Mark as done continue the draft they started. */
+function isDraftOfTarget({ origin, initialRecord }: RecordDraft, target: EditorTarget): boolean {
+  return (
+    initialRecord.id === (target.recordId ?? target.draftId) ||
+    (origin === "wear-again" && initialRecord.sourceRecordId === target.sourceRecordId) ||
+    (origin === "idea" && initialRecord.fromIdeaId === target.ideaId)
+  );
+}
+
+function openExisting(
+  record: ManicureRecord | null,
+  storedDraft: RecordDraft | undefined,
   decimalSeparator: string,
-): Promise<OpenedDraft | null> {
-  const record = await getRecord(transaction, id);
-  const storedDraft = (await listRecordDrafts(transaction)).find((draft) => draft.initialRecord.id === id);
+): OpenedDraft | null {
   if (storedDraft === undefined) {
     return record && { draft: createRecordDraft("edit", record, decimalSeparator), isRestored: false };
   }

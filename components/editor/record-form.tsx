@@ -9,7 +9,6 @@ import { useFieldAnchors } from "@/components/editor/use-field-anchors";
 import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field-error";
 import { playHaptic } from "@/components/ui/haptics";
-import { closeScreen } from "@/components/ui/navigation";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { LIMITS } from "@/domain/limits";
 import { hasDraftChanges, type RecordDraft, type RecordFieldErrors, validateRecordDraft } from "@/domain/record-draft";
@@ -68,14 +67,16 @@ export function RecordForm({ draft, isRestored }: OpenedDraft): ReactNode {
 
   async function submitForm(): Promise<void> {
     Keyboard.dismiss();
+    const recordRoute = { pathname: "/record/[id]", params: { id: recordId } } as const;
     const outcome = await saveDraft(commitRecord);
     playHaptic(outcome === "saved" ? "success" : "error");
     if (outcome === "photo-failed") {
       scrollToField("photos");
     } else if (outcome === "saved" && draft.origin === "edit") {
-      closeScreen();
+      // Returns to the record's screen, or opens it when the draft was continued from the Journal.
+      router.dismissTo(recordRoute);
     } else if (outcome === "saved") {
-      router.replace({ pathname: "/record/[id]", params: { id: recordId } });
+      router.replace(recordRoute);
     }
   }
 

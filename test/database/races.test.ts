@@ -3,7 +3,7 @@ import { deleteRecord } from "@/services/delete-record";
 import { discardDraft } from "@/services/drafts";
 import { saveRecord } from "@/services/save-record";
 import { buildPhoto, buildRecord } from "@/test/support/builders";
-import { seedDraft, storeRecordDraft } from "@/test/support/drafts";
+import { seedDraft, seedDraftPair, storeRecordDraft } from "@/test/support/drafts";
 import { readJournalState } from "@/test/support/journal-state";
 import { seedRecords } from "@/test/support/seed";
 import { createTestDevice, type TestDevice } from "@/test/support/test-device";
@@ -50,8 +50,7 @@ test("concurrent operations on a record and two drafts that share its photo lose
       async (scheduler, sourceOperationName, draftOperationNames) => {
         const device = await createTestDevice();
         await seedRecords(device, [buildRecord({ id: "source" })]);
-        const target = { sourceRecordId: "source" };
-        const drafts = [await seedDraft(device, target), await seedDraft(device, target)];
+        const drafts = await seedDraftPair(device, { sourceRecordId: "source" });
         const scheduledDevice = scheduleSteps(device, scheduler);
 
         await scheduler.waitFor(

@@ -44,6 +44,15 @@ describe("drafts", () => {
     expect(await saveAndReadRecord(app.adapters)).toMatchObject({ notes: "Half a sente", photos: [{}] });
   });
 
+  test("saving a continued edit opens the record", async () => {
+    const app = await renderEdit();
+    await enterText("Notes", "Edited");
+    await app.restart();
+    await pressControl("Continue draft");
+    const record = await saveAndReadRecord(app.adapters);
+    expect(app.getPathname()).toBe(`/record/${record.id}`);
+  });
+
   test("a photo taken while the process ended joins the draft", async () => {
     const app = await renderEditor();
     jest.spyOn(app.adapters.photoPicker, "takePhoto").mockReturnValue(new Promise(() => {}));

@@ -61,6 +61,14 @@ export async function seedIdeaDraft(
   return draft;
 }
 
+/** Stores two drafts of `target`. Both are opened first, because opening it again would continue the stored one. */
+export async function seedDraftPair(adapters: Adapters, target: EditorTarget): Promise<RecordDraft[]> {
+  const openedDrafts = await Promise.all([0, 1].map(() => openRecordDraft(adapters, target, "USD")));
+  const drafts = openedDrafts.map((openedDraft) => openedDraft!.draft);
+  await Promise.all(drafts.map((draft) => storeRecordDraft(adapters, draft, {})));
+  return drafts;
+}
+
 export function readDrafts({ database }: Pick<Adapters, "database">): Promise<RecordDraft[]> {
   return database.read(listRecordDrafts);
 }
