@@ -121,6 +121,19 @@ test.each([
   expect(await listPage({})).toMatchObject([{ coverFileName: expected }]);
 });
 
+test.each([
+  ["only the colors on the nails", [{ hand: "left", finger: "ring", colorId: "navy", note: "" }], ["#14405C"]],
+  [
+    "all colors when no nail has one",
+    [{ hand: "left", finger: "ring", colorId: null, note: "Gems" }],
+    ["#FFFFFF", "#14405C"],
+  ],
+])("a summary has %s", async (_, nails, hexes) => {
+  const colors = [buildColor({ hex: "#FFFFFF" }), buildColor({ id: "navy", hex: "#14405C" })];
+  const { listPage } = await createJournal([buildRecord({ colors, nails })]);
+  expect(await listPage({})).toMatchObject([{ hexes }]);
+});
+
 test("summaries follow the order of the requested ids and omit unknown ids", async () => {
   const { read } = await createJournal([buildRecord({ id: "a" }), buildRecord({ id: "b" })]);
   const summaries = await read((transaction) => listRecordSummaries(transaction, ["b", "unknown", "a"]));

@@ -16,6 +16,7 @@ export interface RecordSummary
     JournalCursor,
     Pick<ManicureRecord, "salonName" | "shape" | "wearRating" | "favorite" | "imported" | "ratingReminderAt"> {
   coverFileName: string | null;
+  /** The colors that are on the nails, by the rule of `getVisibleHexes`. */
   hexes: string[];
 }
 
@@ -26,7 +27,11 @@ const SUMMARY_JSON_SQL = `json_object(
   'wearRating', wear_rating, 'ratingReminderAt', rating_reminder_at,
   'favorite', ${buildJsonBooleanSql("favorite")}, 'imported', ${buildJsonBooleanSql("imported")},
   'coverFileName', ${COVER_FILE_NAME_SQL},
-  'hexes', json((SELECT json_group_array(hex ORDER BY sort_index) FROM colors WHERE record_id = records.id)))`;
+  'hexes', json((
+    SELECT json_group_array(hex ORDER BY sort_index) FROM colors
+    WHERE record_id = records.id AND (
+      EXISTS (SELECT 1 FROM nails WHERE color_id = colors.id)
+      OR NOT EXISTS (SELECT 1 FROM nails WHERE nails.record_id = records.id AND color_id IS NOT NULL)))))`;
 
 /** Returns up to `limit` matching records in Journal order, starting after `cursor` when one is given. */
 export function listJournalPage(

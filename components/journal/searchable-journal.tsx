@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { DraftBanner } from "@/components/editor/draft-banner";
@@ -47,6 +48,13 @@ export function SearchableJournal({ overview }: { overview: JournalOverview }): 
   const emptyState = (
     <EmptyState icon="search" title="No matches" message="Try fewer words, or turn off a filter.">
       <Button label="Clear search and filters" variant="secondary" onPress={() => setSelection({})} />
+      <Button
+        label="Look for a shade instead"
+        icon="palette"
+        variant="plain"
+        size="small"
+        onPress={() => router.navigate("/find-by-color")}
+      />
     </EmptyState>
   );
 
