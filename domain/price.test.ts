@@ -66,8 +66,10 @@ test.each(["-5", "$-5", "−5"])("%j is rejected as negative", (text) => {
   expect(() => parsePrice(text, US_DOLLARS)).toThrow("can’t be negative");
 });
 
-test("the code of another currency is named in the error", () => {
-  expect(() => parsePrice("45 GBP", US_DOLLARS)).toThrow("This price is in GBP, but the currency is set to USD.");
+test.each(["GBP", "€", "£", "A$", "kr"])("the unit %s of another currency is named in the error", (unit) => {
+  expect(() => parsePrice(`45 ${unit}`, US_DOLLARS)).toThrow(
+    `This price is in ${unit}, but the currency is set to USD.`,
+  );
 });
 
 test("the largest price is accepted", () => {

@@ -17,6 +17,34 @@ const INTEGER_PATTERN = /^(?:\d*|[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3})$/;
 const LOCAL_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9\u0966-\u096F\u09E6-\u09EF]/g;
 const LOCAL_ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6];
 
+/** The currencies that each sign can stand for. A bare "$" is absent, since people type it for any currency. */
+const CURRENCIES_BY_SIGN: Readonly<Record<string, readonly string[]>> = {
+  "€": ["EUR"],
+  "£": ["GBP", "EGP", "FKP", "GIP", "LBP", "SDG", "SHP", "SSP", "SYP"],
+  "¥": ["JPY", "CNY"],
+  "₹": ["INR"],
+  "₩": ["KRW", "KPW"],
+  "₽": ["RUB"],
+  "₴": ["UAH"],
+  "₺": ["TRY"],
+  "₪": ["ILS"],
+  "₫": ["VND"],
+  "฿": ["THB"],
+  円: ["JPY"],
+  원: ["KRW"],
+  ZŁ: ["PLN"],
+  KČ: ["CZK"],
+  KR: ["SEK", "NOK", "DKK", "ISK"],
+  LEI: ["RON", "MDL"],
+  US$: ["USD"],
+  A$: ["AUD"],
+  AU$: ["AUD"],
+  CA$: ["CAD"],
+  HK$: ["HKD"],
+  NZ$: ["NZD"],
+  R$: ["BRL"],
+};
+
 /** Returns the price in minor units, or null for blank text. Throws a `UserError` for invalid or ambiguous text. */
 export function parsePrice(text: string, format: PriceFormat): number | null {
   const normalizedText = normalizePriceText(text);
@@ -71,13 +99,14 @@ function normalizePriceText(text: string): string {
 }
 
 function assertMatchingCurrency(unit: string | undefined, format: PriceFormat): void {
-  const code = unit?.toUpperCase() ?? "";
-  if (!/^[A-Z]{3}$/.test(code) || code === format.currency || code === "LEI") {
-    return;
+  const sign = unit?.toUpperCase().replace(".", "") ?? "";
+  const currencies = CURRENCIES_BY_SIGN[sign] ?? (isKnownCurrency(sign) ? [sign] : undefined);
+  if (currencies === undefined && /^[A-Z]{3}$/.test(sign)) {
+    throw createFormatError(format);
   }
-  throw isKnownCurrency(code)
-    ? new UserError(`This price is in ${code}, but the currency is set to ${format.currency}.`)
-    : createFormatError(format);
+  if (currencies !== undefined && !currencies.includes(format.currency)) {
+    throw new UserError(`This price is in ${unit}, but the currency is set to ${format.currency}.`);
+  }
 }
 
 /** The last "." or "," is the decimal separator, unless it repeats or can only be a thousands separator here. */
