@@ -16,6 +16,10 @@ export interface JournalKeys {
   maxIdeaSortIndex: number | null;
 }
 
+export function isJournalEmpty({ recordIds, ideaIds }: JournalKeys): boolean {
+  return recordIds.size + ideaIds.size === 0;
+}
+
 /**
  * Returns the part of `backup` that the journal lacks, adjusted so that inserting it changes no existing row.
  * A record or idea whose id exists is the same one, and the journal's version is kept.
@@ -50,9 +54,11 @@ export function planRestore(backup: JournalSnapshot, keys: JournalKeys, generate
     return isRecordLinked ? { ...adjustedIdea, status: "open", recordId: null } : adjustedIdea;
   }
 
+  // Each record and idea brings the names that it uses. Any other name may have been renamed or deleted since.
+  const restoresUnusedNames = isJournalEmpty(keys);
   return {
-    salonNames: backup.salonNames,
-    tagNames: backup.tagNames,
+    salonNames: restoresUnusedNames ? backup.salonNames : [],
+    tagNames: restoresUnusedNames ? backup.tagNames : [],
     records: records.map(adjustRecord),
     ideas: ideas.map(adjustIdea),
   };

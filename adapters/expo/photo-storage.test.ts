@@ -80,6 +80,17 @@ test("a file name resolves against the document directory", () => {
   expect(expoPhotoStorage.getUri("a.jpg")).toBe(`${Paths.document.uri}photos/a.jpg`);
 });
 
+test("an interrupted write leaves no file in the photo directory", async () => {
+  jest.spyOn(File.prototype, "write").mockImplementationOnce(async function (this: File) {
+    this.create();
+    throw new Error("ENOSPC");
+  });
+
+  await expect(expoPhotoStorage.writeFile("interrupted.jpg", JPEG_BYTES)).rejects.toThrow("ENOSPC");
+
+  expect(expoPhotoStorage.hasFile("interrupted.jpg")).toBe(false);
+});
+
 test("a copy outlives its source", async () => {
   await expoPhotoStorage.writeFile("a.jpg", JPEG_BYTES);
 

@@ -58,7 +58,15 @@ export const expoPhotoStorage: PhotoStorage = {
   },
   hasFile: (fileName) => getFile(fileName).exists,
   readFile: (fileName) => getFile(fileName).bytes(),
-  writeFile: (fileName, bytes) => getFile(fileName).write(bytes),
+  async writeFile(fileName, bytes) {
+    // A restore writes files that rows already reference, so an interrupted write must not leave a truncated one.
+    try {
+      await new File(Paths.cache, fileName).write(bytes);
+      await new File(Paths.cache, fileName).move(getFile(fileName));
+    } finally {
+      deleteFileIfPresent(new File(Paths.cache, fileName));
+    }
+  },
   copyFile: (sourceFileName, targetFileName) => getFile(sourceFileName).copy(getFile(targetFileName)),
   deleteFile: async (fileName) => deleteFileIfPresent(getFile(fileName)),
   // `Directory.list` is synchronous and creates a native object for each file, which would stall a large journal.

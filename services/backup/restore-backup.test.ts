@@ -37,6 +37,14 @@ describe("merging", () => {
     });
   });
 
+  test("a name that no restored record uses does not return to a journal that has records", async () => {
+    const journal = await mergeJournals(
+      { records: [buildRecord({ id: "a", salonName: "Belle Nails" })] },
+      { records: [buildRecord({ id: "a", salonName: "Café Belle", tagNames: ["Deleted"] })] },
+    );
+    expect(journal).toMatchObject({ salonNames: ["Belle Nails"], tagNames: [] });
+  });
+
   test("restored ideas follow the existing ones in their own order", async () => {
     const { ideas } = await mergeJournals(
       { ideas: [buildIdea({ id: "existing", sortIndex: 4 })] },

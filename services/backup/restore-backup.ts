@@ -2,7 +2,7 @@ import type { Adapters } from "@/adapters/adapters";
 import { insertJournal, readJournalKeys } from "@/db/backup";
 import { listPendingReminders } from "@/db/reminders";
 import type { BackupCounts, BackupSettings, BackupTaskOptions } from "@/domain/backup-format";
-import { planRestore, renamePhotoFiles } from "@/domain/restore-plan";
+import { isJournalEmpty, planRestore, renamePhotoFiles } from "@/domain/restore-plan";
 import { extractPhotos } from "@/services/backup/extract-photos";
 import { type BackupArchive, openArchive } from "@/services/backup/open-archive";
 import { reconcileReminders } from "@/services/reminders";
@@ -93,7 +93,7 @@ async function restoreArchive(
       ideaCount,
       createdAt: content.createdAt,
       existingCount: content.records.length + content.ideas.length - recordCount - ideaCount,
-      settings: keys.recordIds.size + keys.ideaIds.size === 0 ? content.settings : null,
+      settings: isJournalEmpty(keys) ? content.settings : null,
     };
   } catch (error) {
     await Promise.allSettled(createdFileNames.map((fileName) => photoStorage.deleteFile(fileName)));
