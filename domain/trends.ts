@@ -46,8 +46,9 @@ export function formatMonth(month: string, style: "month" | "monthAndYear"): str
   return formatDisplayDate(`${month}-01`, style);
 }
 
-/** Returns the mean over all 12 months in minor units, rounded to a whole major unit. */
-export function getMonthlyAverage({ totalAmount, currency }: Spending): number {
+/** Returns the mean over the months since the first price, in minor units, rounded to a whole major unit. */
+export function getMonthlyAverage({ months, totalAmount, currency }: Spending): number {
+  const monthCount = months.length - months.findIndex(({ amount }) => amount !== null);
   const scale = getMinorUnitsPerMajorUnit(currency);
-  return Math.round(totalAmount / (TREND_MONTH_COUNT * scale)) * scale;
+  return Math.round(totalAmount / (monthCount * scale)) * scale;
 }

@@ -172,6 +172,11 @@ describe("spending", () => {
     { date: "2025-03-02", price: 3000, currency: "EUR" },
   ];
 
+  test("the monthly average starts at the first priced month", async () => {
+    await renderTrends([{ date: "2025-02-10", price: 9000 }]);
+    expect(screen.getByText("Last 12 months · $45 a month")).toBeOnTheScreen();
+  });
+
   test("the total covers the default currency, and other currencies are counted", async () => {
     await renderTrends(PRICED_RECORDS);
     expect(screen.getByText("$120")).toBeOnTheScreen();
