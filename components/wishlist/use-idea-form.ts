@@ -46,7 +46,9 @@ export function useIdeaForm(opened: OpenedIdeaDraft, scrollToField: (field: Erro
     hasChanges: hasIdeaChanges(draft),
     isRestored: opened.isRestored,
     maxPhotoCount: LIMITS.photosPerIdea,
-    onPhotoStored: (photo) => changeFields({ photos: [...draftStore.getState().fields.photos, photo] }),
+    // An inspiration photo is not a finished look, also once "Mark as done" has copied it into a record.
+    onPhotoStored: (photo) =>
+      changeFields({ photos: [...draftStore.getState().fields.photos, { ...photo, role: "other" }] }),
   });
 
   async function commitIdea(): Promise<boolean> {

@@ -158,6 +158,13 @@ describe("Idea Editor", () => {
     expect(await readIdeas(adapters)).toMatchObject([{ notes: "Short almond", pin: "next" }]);
   });
 
+  test("adds a photo without the role of a finished look", async () => {
+    const { adapters } = await openIdea();
+    await addLibraryPhotos(adapters);
+    await pressControl("Save");
+    expect((await readIdeas(adapters))[0].photos).toMatchObject([{ role: "other" }]);
+  });
+
   test("takes at most six photos", async () => {
     const { adapters } = await openIdea();
     await addLibraryPhotos(
