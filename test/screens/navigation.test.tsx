@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { closeScreen } from "@/components/ui/navigation";
 import { buildRecord } from "@/test/support/builders";
 import { advanceTimers, renderApp } from "@/test/support/render-app";
 import { seedRecords } from "@/test/support/seed";
@@ -65,4 +66,16 @@ test.each(["Settings", "New manicure", /^Wearing now/])("a double tap on %s open
   await act(() => router.back());
 
   expect(app.getPathname()).toBe("/");
+});
+
+test("two closes in one task close one screen", async () => {
+  const app = await renderAppWithRecord(`/record/${record.id}`);
+  await userEvent.press(await screen.findByRole("button", { name: "Salon View" }));
+
+  await act(() => {
+    closeScreen();
+    closeScreen();
+  });
+
+  expect(app.getPathname()).toBe(`/record/${record.id}`);
 });
