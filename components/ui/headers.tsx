@@ -59,7 +59,7 @@ interface ModalHeaderProps {
 /** The header of a modal screen or a sheet. */
 export function ModalHeader({ title, cancelAction, confirmAction }: ModalHeaderProps): ReactNode {
   return (
-    <View className="min-h-14 flex-row items-center gap-2 px-4">
+    <View className="min-h-14 flex-row items-center gap-2 px-4 py-1.5">
       <View className="min-w-19 flex-1 items-start">{cancelAction && <HeaderButton {...cancelAction} />}</View>
       <Text
         role="heading"

@@ -47,7 +47,8 @@ html > body {
   margin: auto;
   contain: strict;
   overflow: clip;
-  background: var(--splash-image) center / 200px no-repeat var(--color-background);
+  /* The app sets an inline background color, which it does not update while it is unmounted. */
+  background: var(--splash-image) center / 200px no-repeat var(--color-background) !important;
 }
 
 @media (min-width: 500px) {

@@ -1,5 +1,5 @@
 import path from "node:path";
-import { test as baseTest, type Page } from "@playwright/test";
+import { expect, test as baseTest, type Page } from "@playwright/test";
 import sortBy from "lodash-es/sortBy";
 import type { Dataset } from "@/dev/preview-parameters";
 import { openPreview } from "@/test/browser/support/open-preview";
@@ -79,5 +79,7 @@ for (const state of sortBy(SCREEN_STATES, ({ dataset = "demo" }) => dataset, "ch
       await captureScrolledPages(page, `${name}.large-text`);
     }
     await page.mouse.up();
+    const crashHeading = page.getByRole("heading", { name: "Something went wrong" });
+    await expect(crashHeading).toHaveCount(state.parameters?.launchState === "crashing" ? 1 : 0);
   });
 }
