@@ -4,7 +4,6 @@ import { LetteredSwatch } from "@/components/nails/color-letter";
 import { NailSwatch } from "@/components/ui/nail-swatch";
 import { Text } from "@/components/ui/text";
 import { getPolishName, type PolishColor } from "@/domain/color";
-import { getColorFamily } from "@/domain/color-family";
 import { formatColorPositions } from "@/domain/nail-labels";
 import type { RecordFields } from "@/domain/record";
 
@@ -21,8 +20,6 @@ interface ColorCodeProps {
 export function ColorCode({ color, letter, record }: ColorCodeProps): ReactNode {
   const name = getPolishName(color);
   const brand = color.brand === name ? "" : color.brand;
-  // A hex value alone tells a technician little.
-  const description = name === color.hex ? getColorFamily(color.hex) : brand;
   const positions = formatColorPositions(record.nails, color.id);
   return (
     <View
@@ -40,9 +37,9 @@ export function ColorCode({ color, letter, record }: ColorCodeProps): ReactNode 
         <Text variant="title" weight="semibold">
           {name}
         </Text>
-        {(description !== "" || positions !== null) && (
+        {(brand !== "" || positions !== null) && (
           <Text variant="callout" color="muted">
-            {[description, positions].filter(Boolean).join(" · ")}
+            {[brand, positions].filter(Boolean).join(" · ")}
           </Text>
         )}
       </View>
