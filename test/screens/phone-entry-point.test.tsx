@@ -19,9 +19,9 @@ jest.mock("expo", () => {
   };
 });
 
-// In jest-expo, the native notification modules return neither subscriptions nor results.
+// jest-expo lacks Android's channel module, and its other notification modules return no subscriptions or results.
 jest.mock("expo-notifications", () => ({
-  ...jest.requireActual("expo-notifications"),
+  PermissionStatus: { GRANTED: "granted" },
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
   getAllScheduledNotificationsAsync: async () => [],
   getLastNotificationResponse: () => null,
