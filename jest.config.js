@@ -4,6 +4,7 @@ const iosPreset = require("jest-expo/ios/jest-preset");
 /** Tests of code that imports no React Native module. They run once, in the `node` project. */
 const NODE_TEST_PATTERN = "<rootDir>/(bench|db|dev|domain|services|test/config|test/database)/.*\\.test\\.ts$";
 const SOURCE_PATTERN = "\\.[jt]sx?$";
+const COMPONENT_PATTERN = "^(?!.*/node_modules/).*/(app|components|hooks)/.*\\.tsx?$";
 const ES_MODULE_PACKAGES = "@shopify|uniwind|lodash-es|culori";
 
 const sharedConfig = {
@@ -15,9 +16,14 @@ const sharedConfig = {
   ),
 };
 
+/** Targets Hermes, as Metro does. The default target rewrites more syntax, which is slower to compile and to run. */
+function createBabelTransform(preset, callerOptions = {}) {
+  const [babelJest, options] = preset.transform[SOURCE_PATTERN];
+  return [babelJest, { ...options, caller: { ...options.caller, engine: "hermes", ...callerOptions } }];
+}
+
 /** Extends a jest-expo preset, without its options that Jest accepts only at the top level. */
 function createNativeProject(displayName, { watchPlugins, passWithNoTests, maxWorkers, ...preset }) {
-  const [babelJest, babelOptions] = preset.transform[SOURCE_PATTERN];
   return {
     ...preset,
     ...sharedConfig,
@@ -29,11 +35,9 @@ function createNativeProject(displayName, { watchPlugins, passWithNoTests, maxWo
     moduleNameMapper: { "\\.css$": "<rootDir>/test/jest/stylesheet.js", ...preset.moduleNameMapper },
     transform: {
       // As in Metro, React Compiler processes the app's components and hooks, and no library.
-      "^(?!.*/node_modules/).*/(app|components|hooks)/.*\\.tsx?$": [
-        babelJest,
-        { ...babelOptions, caller: { ...babelOptions.caller, supportsReactCompiler: true } },
-      ],
+      [COMPONENT_PATTERN]: createBabelTransform(preset, { supportsReactCompiler: true }),
       ...preset.transform,
+      [SOURCE_PATTERN]: createBabelTransform(preset),
     },
     setupFiles: [
       ...preset.setupFiles,
@@ -50,6 +54,8 @@ module.exports = {
   // The first render of a test file compiles the routes when the transform cache is empty. The cache key covers
   // this config and the --silent and --verbose flags, so a change to any of them costs a minute on the next run.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: "100%",
   projects: [
     {
       ...sharedConfig,
@@ -57,7 +63,7 @@ module.exports = {
       testEnvironmentOptions: { customExportConditions: ["node", "require"] },
       testRegex: NODE_TEST_PATTERN.replace("<rootDir>", ""),
       moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
-      transform: { [SOURCE_PATTERN]: iosPreset.transform[SOURCE_PATTERN] },
+      transform: { [SOURCE_PATTERN]: createBabelTransform(iosPreset) },
       setupFilesAfterEnv: ["<rootDir>/test/jest/setup.ts", "<rootDir>/test/jest/setup-node.ts"],
     },
     createNativeProject("ios", iosPreset),

@@ -10,6 +10,8 @@ jest.mock("react-native-keyboard-controller", () => require("react-native-keyboa
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 
 jest.mock("react-native-worklets", () => mockWorklets());
+// expo-router/testing-library loads this entry point, which would compile and run a second copy of the library.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 
 jest.mock("react-native-screens", () => ({
   __esModule: true,
