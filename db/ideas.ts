@@ -1,5 +1,5 @@
 import type { Transaction } from "@/adapters/database";
-import { buildPhotosSql, insertPhotos } from "@/db/photos";
+import { buildPhotosSql, insertPhotoRows } from "@/db/photos";
 import { insertRows, selectJsonRows } from "@/db/rows";
 import { buildTagNamesSql, insertTagLinks } from "@/db/tag-links";
 import type { Idea } from "@/domain/idea";
@@ -39,7 +39,7 @@ export async function upsertIdea(transaction: Transaction, idea: Idea): Promise<
   await transaction.execute("DELETE FROM photos WHERE idea_id = ?", [idea.id]);
   await transaction.execute("DELETE FROM idea_tags WHERE idea_id = ?", [idea.id]);
   await insertRows(transaction, "ideas", [row], "update");
-  await insertPhotos(transaction, "idea", [idea]);
+  await insertPhotoRows(transaction, "idea", [idea]);
   await insertTagLinks(transaction, "idea", [idea]);
 }
 

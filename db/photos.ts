@@ -19,7 +19,7 @@ export function buildPhotosSql(ownerType: OwnerType): string {
     FROM photos WHERE photos.${ownerType}_id = ${ownerType}s.id))`;
 }
 
-export async function insertPhotos(
+export async function insertPhotoRows(
   transaction: Transaction,
   ownerType: OwnerType,
   owners: readonly { id: string; photos: readonly Photo[] }[],

@@ -1,7 +1,7 @@
 import uniqBy from "lodash-es/uniqBy";
 import type { SqlValue, Transaction } from "@/adapters/database";
 import { resolveNames } from "@/db/names";
-import { insertPhotos } from "@/db/photos";
+import { insertPhotoRows } from "@/db/photos";
 import { insertRows } from "@/db/rows";
 import { insertTagLinks } from "@/db/tag-links";
 import { getPolishKey } from "@/domain/color";
@@ -75,7 +75,7 @@ async function writeRecords(
   await insertRows(transaction, "records", recordRows, onConflict);
   await insertRows(transaction, "colors", records.flatMap(buildColorRows));
   await insertRows(transaction, "nails", records.flatMap(buildNailRows));
-  await insertPhotos(transaction, "record", records);
+  await insertPhotoRows(transaction, "record", records);
   await insertTagLinks(transaction, "record", records);
 }
 

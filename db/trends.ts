@@ -25,9 +25,9 @@ export function listSalonStatistics(transaction: Transaction): Promise<SalonStat
   return transaction.execute(`${SALON_STATISTICS_SQL} GROUP BY name_key HAVING visitCount > 0 ORDER BY name_key`);
 }
 
-/** Returns null when no salon has `salonId`. */
+/** Returns null when `salonId` has no record. */
 export async function getSalonStatistics(transaction: Transaction, salonId: string): Promise<SalonStatistics | null> {
-  const sql = `${SALON_STATISTICS_SQL} WHERE salons.id = ? GROUP BY salons.id`;
+  const sql = `${SALON_STATISTICS_SQL} WHERE salons.id = ? GROUP BY salons.id HAVING visitCount > 0`;
   const [salon] = await transaction.execute<SalonStatistics>(sql, [salonId]);
   return salon ?? null;
 }

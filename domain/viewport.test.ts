@@ -2,7 +2,7 @@ import fc from "fast-check";
 import {
   fitImage,
   IDENTITY_TRANSFORM,
-  MAX_SCALE,
+  MAX_ZOOM_SCALE,
   panTransform,
   toImagePoint,
   toViewportPoint,
@@ -55,11 +55,11 @@ test("toImagePoint inverts toViewportPoint", () => {
   );
 });
 
-test("the scale stays between 1 and MAX_SCALE", () => {
+test("the scale stays between 1 and MAX_ZOOM_SCALE", () => {
   fc.assert(
     fc.property(zoomStates, ({ transform }) => {
       expect(transform.scale).toBeGreaterThanOrEqual(1);
-      expect(transform.scale).toBeLessThanOrEqual(MAX_SCALE);
+      expect(transform.scale).toBeLessThanOrEqual(MAX_ZOOM_SCALE);
     }),
   );
 });
@@ -76,7 +76,7 @@ test("on each axis, the image covers the viewport or is centered", () => {
 
 test("zooming in keeps the image still under the focus", () => {
   fc.assert(
-    fc.property(generatePoint(0, 300), generateNumber(2, MAX_SCALE), (focus, scale) => {
+    fc.property(generatePoint(0, 300), generateNumber(2, MAX_ZOOM_SCALE), (focus, scale) => {
       const initialTransform = { scale: 2, x: 40, y: -60 };
       const transform = zoomTransform(LAYOUT, initialTransform, scale, focus);
       expect(toImagePoint(LAYOUT, transform, focus)).toEqual(matchPoint(toImagePoint(LAYOUT, initialTransform, focus)));

@@ -25,7 +25,7 @@ export interface ImageLayout {
 export type ZoomTransform = Record<"scale" | "x" | "y", number>;
 
 export const IDENTITY_TRANSFORM: ZoomTransform = { scale: 1, x: 0, y: 0 };
-export const MAX_SCALE = 8;
+export const MAX_ZOOM_SCALE = 8;
 
 export function clampNumber(value: number, minimum: number, maximum: number): number {
   "worklet";
@@ -74,7 +74,7 @@ export function zoomTransform(
   focus: Point,
 ): ZoomTransform {
   "worklet";
-  const scale = clampNumber(targetScale, 1, MAX_SCALE);
+  const scale = clampNumber(targetScale, 1, MAX_ZOOM_SCALE);
   const growth = scale / transform.scale - 1;
   const offset = {
     x: (layout.viewport.width / 2 + transform.x - focus.x) * growth,

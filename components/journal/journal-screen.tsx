@@ -6,9 +6,7 @@ import { GridSkeleton } from "@/components/journal/grid-skeleton";
 import { SearchableJournal } from "@/components/journal/searchable-journal";
 import { TabHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
-import { QueryContent } from "@/components/ui/query-content";
-import { Screen } from "@/components/ui/screen";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ListScreen } from "@/components/ui/list-screen";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { getJournalOverview } from "@/services/journal-overview";
@@ -22,24 +20,17 @@ export function JournalScreen(): ReactNode {
     </TabHeader>
   );
 
-  if (query.data) {
-    return (
-      <Screen header={header}>
-        <SearchableJournal overview={query.data} />
-      </Screen>
-    );
-  }
+  const emptyState = (
+    <>
+      <DraftBanner />
+      <EmptyJournal />
+    </>
+  );
+
   return (
-    <ScrollScreen header={header}>
-      <QueryContent query={query} skeleton={<JournalSkeleton />}>
-        {() => (
-          <>
-            <DraftBanner />
-            <EmptyJournal />
-          </>
-        )}
-      </QueryContent>
-    </ScrollScreen>
+    <ListScreen header={header} query={query} skeleton={<JournalSkeleton />} emptyState={emptyState}>
+      {(overview) => <SearchableJournal overview={overview} />}
+    </ListScreen>
   );
 }
 

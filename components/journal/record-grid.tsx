@@ -5,7 +5,7 @@ import { GridSkeleton } from "@/components/journal/grid-skeleton";
 import { RecordCard } from "@/components/journal/record-card";
 import { QueryContent } from "@/components/ui/query-content";
 import { useBottomPadding } from "@/components/ui/screen";
-import { SectionHeader } from "@/components/ui/section";
+import { SectionLabel } from "@/components/ui/section";
 import { useIsLargeText } from "@/components/ui/theme";
 import type { RecordSummary } from "@/db/journal";
 import type { JournalFilter } from "@/domain/journal-filter";
@@ -44,7 +44,7 @@ export function RecordGrid({ filter, header, emptyState }: RecordGridProps): Rea
       renderItem={({ item }) =>
         item.type === "year" ? (
           <View className="px-1.5 pt-1">
-            <SectionHeader title={item.key} />
+            <SectionLabel title={item.key} />
           </View>
         ) : (
           <View className="px-1.5 pb-3">

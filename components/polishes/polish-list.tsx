@@ -4,12 +4,11 @@ import { View } from "react-native";
 import { PolishRow } from "@/components/polishes/polish-row";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Separator } from "@/components/ui/list-group";
+import { ListGroupItem } from "@/components/ui/list-group-item";
 import { SCREEN_MARGIN, useBottomPadding } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
-import { SectionHeader } from "@/components/ui/section";
+import { SectionLabel } from "@/components/ui/section";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { mergeClassNames } from "@/components/ui/theme";
 import { formatDisplayDate } from "@/domain/calendar-date";
 import { POLISH_ORDERS, type PolishOrder, type PolishUsage, searchPolishes, sortPolishes } from "@/domain/polish-usage";
 import { formatCount } from "@/domain/text";
@@ -28,16 +27,9 @@ export function PolishList({ polishes }: { polishes: readonly PolishUsage[] }): 
       data={matches}
       keyExtractor={(polish) => polish.key}
       renderItem={({ item, index }) => (
-        <View
-          className={mergeClassNames(
-            "overflow-hidden border-continuous bg-card",
-            index === 0 && "rounded-t-2xl",
-            index === matches.length - 1 && "rounded-b-2xl",
-          )}
-        >
-          {index > 0 && <Separator />}
+        <ListGroupItem index={index} itemCount={matches.length}>
           <PolishRow polish={item} detail={describeUse(item)} />
-        </View>
+        </ListGroupItem>
       )}
       ListHeaderComponent={
         <View className="gap-2">
@@ -54,7 +46,7 @@ export function PolishList({ polishes }: { polishes: readonly PolishUsage[] }): 
             value={order}
             onChange={setOrder}
           />
-          {matches.length > 0 && <SectionHeader title={formatCount(matches.length, "polish", "polishes")} />}
+          {matches.length > 0 && <SectionLabel title={formatCount(matches.length, "polish", "polishes")} />}
         </View>
       }
       ListEmptyComponent={

@@ -4,33 +4,22 @@ import { PolishSummary } from "@/components/polishes/polish-summary";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { StackHeader } from "@/components/ui/headers";
+import { ListScreen } from "@/components/ui/list-screen";
 import { closeScreen } from "@/components/ui/navigation";
-import { QueryContent } from "@/components/ui/query-content";
-import { Screen } from "@/components/ui/screen";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { loadPolishDetail } from "@/services/polishes";
 
 export function PolishScreen({ polishKey }: { polishKey: string }): ReactNode {
   const query = useDatabaseQuery(loadPolishDetail, polishKey);
-  const header = <StackHeader title="Polish" />;
+  const emptyState = (
+    <EmptyState icon="palette" title="Polish not in use" message="No manicure in your journal has it anymore.">
+      <Button label="Go back" variant="secondary" onPress={closeScreen} />
+    </EmptyState>
+  );
 
-  if (!query.data) {
-    return (
-      <ScrollScreen header={header}>
-        <QueryContent query={query}>
-          {() => (
-            <EmptyState icon="palette" title="Polish not in use" message="No manicure in your journal has it anymore.">
-              <Button label="Go back" variant="secondary" onPress={closeScreen} />
-            </EmptyState>
-          )}
-        </QueryContent>
-      </ScrollScreen>
-    );
-  }
   return (
-    <Screen header={header}>
-      <RecordGrid filter={{ polishKey }} header={<PolishSummary detail={query.data} />} emptyState={null} />
-    </Screen>
+    <ListScreen header={<StackHeader title="Polish" />} query={query} emptyState={emptyState}>
+      {(detail) => <RecordGrid filter={{ polishKey }} header={<PolishSummary detail={detail} />} emptyState={null} />}
+    </ListScreen>
   );
 }

@@ -5,43 +5,32 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { StackHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
-import { QueryContent } from "@/components/ui/query-content";
-import { Screen } from "@/components/ui/screen";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ListScreen } from "@/components/ui/list-screen";
 import { listPolishes } from "@/db/polishes";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 
-const TITLE = "My polishes";
-
 export function PolishesScreen(): ReactNode {
   const query = useDatabaseQuery(listPolishes);
-
-  if (!query.data?.length) {
-    return (
-      <ScrollScreen header={<StackHeader title={TITLE} />}>
-        <QueryContent query={query}>
-          {() => (
-            <EmptyState
-              icon="palette"
-              title="No polishes yet"
-              message="Each color you add to a manicure shows up here, with how well it lasts."
-            >
-              <Button label="Add a manicure" icon="add" onPress={() => router.navigate("/editor")} />
-            </EmptyState>
-          )}
-        </QueryContent>
-      </ScrollScreen>
-    );
-  }
-  return (
-    <Screen
-      header={
-        <StackHeader title={TITLE}>
-          <IconButton icon="palette" aria-label="Find by color" onPress={() => router.navigate("/find-by-color")} />
-        </StackHeader>
-      }
+  const header = (
+    <StackHeader title="My polishes">
+      {query.data?.length ? (
+        <IconButton icon="palette" aria-label="Find by color" onPress={() => router.navigate("/find-by-color")} />
+      ) : null}
+    </StackHeader>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="palette"
+      title="No polishes yet"
+      message="Each color you add to a manicure shows up here, with how well it lasts."
     >
-      <PolishList polishes={query.data} />
-    </Screen>
+      <Button label="Add a manicure" icon="add" onPress={() => router.navigate("/editor")} />
+    </EmptyState>
+  );
+
+  return (
+    <ListScreen header={header} query={query} emptyState={emptyState}>
+      {(polishes) => <PolishList polishes={polishes} />}
+    </ListScreen>
   );
 }

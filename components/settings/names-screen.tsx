@@ -6,9 +6,8 @@ import { NameList } from "@/components/settings/name-list";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { StackHeader } from "@/components/ui/headers";
-import { QueryContent } from "@/components/ui/query-content";
-import { Screen, SCREEN_MARGIN, useBottomPadding } from "@/components/ui/screen";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ListScreen } from "@/components/ui/list-screen";
+import { SCREEN_MARGIN, useBottomPadding } from "@/components/ui/screen";
 import { listNameUsages, type NameTable } from "@/db/names";
 import type { NameUsage } from "@/domain/name-usage";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
@@ -19,38 +18,33 @@ export function NamesScreen({ table }: { table: NameTable }): ReactNode {
   const query = useDatabaseQuery(listNameUsages, table);
   const bottomPadding = useBottomPadding();
   const [selectedUsage, setSelectedUsage] = useState<NameUsage | null>(null);
-  const header = <StackHeader title={title} />;
+  const emptyState = (
+    <EmptyState icon={icon} title={`No ${noun}s yet`} message={emptyMessage}>
+      <Button label="Add a manicure" icon="add" onPress={() => router.navigate("/editor")} />
+    </EmptyState>
+  );
 
-  if (!query.data?.length) {
-    return (
-      <ScrollScreen header={header}>
-        <QueryContent query={query}>
-          {() => (
-            <EmptyState icon={icon} title={`No ${noun}s yet`} message={emptyMessage}>
-              <Button label="Add a manicure" icon="add" onPress={() => router.navigate("/editor")} />
-            </EmptyState>
-          )}
-        </QueryContent>
-      </ScrollScreen>
-    );
-  }
   return (
-    <Screen header={header}>
-      <NameList
-        table={table}
-        usages={query.data}
-        hint={`Tap a ${noun} to rename, merge or delete it.`}
-        contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottomPadding }}
-        onPress={setSelectedUsage}
-      />
-      {selectedUsage && (
-        <NameEditorSheet
-          table={table}
-          usage={selectedUsage}
-          otherUsages={query.data.filter(({ id }) => id !== selectedUsage.id)}
-          onClose={() => setSelectedUsage(null)}
-        />
+    <ListScreen header={<StackHeader title={title} />} query={query} emptyState={emptyState}>
+      {(usages) => (
+        <>
+          <NameList
+            table={table}
+            usages={usages}
+            hint={`Tap a ${noun} to rename, merge or delete it.`}
+            contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottomPadding }}
+            onPress={setSelectedUsage}
+          />
+          {selectedUsage && (
+            <NameEditorSheet
+              table={table}
+              usage={selectedUsage}
+              otherUsages={usages.filter(({ id }) => id !== selectedUsage.id)}
+              onClose={() => setSelectedUsage(null)}
+            />
+          )}
+        </>
       )}
-    </Screen>
+    </ListScreen>
   );
 }

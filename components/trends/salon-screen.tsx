@@ -5,45 +5,35 @@ import { CountTile, StatTileRow, WearTile } from "@/components/trends/stat-tile"
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { StackHeader } from "@/components/ui/headers";
+import { ListScreen } from "@/components/ui/list-screen";
 import { closeScreen } from "@/components/ui/navigation";
-import { QueryContent } from "@/components/ui/query-content";
-import { Screen } from "@/components/ui/screen";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { getSalonStatistics } from "@/db/trends";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 
 export function SalonScreen({ salonId }: { salonId: string }): ReactNode {
   const query = useDatabaseQuery(getSalonStatistics, salonId);
-  const salon = query.data;
-  const header = <StackHeader title={salon?.name ?? "Salon"} />;
+  const emptyState = (
+    <EmptyState icon="salon" title="No manicures here" message="This salon has no manicures in your journal.">
+      <Button label="Go back" variant="secondary" onPress={closeScreen} />
+    </EmptyState>
+  );
 
-  if (!salon || salon.visitCount === 0) {
-    return (
-      <ScrollScreen header={header}>
-        <QueryContent query={query}>
-          {() => (
-            <EmptyState icon="salon" title="No manicures here" message="This salon has no manicures in your journal.">
-              <Button label="Go back" variant="secondary" onPress={closeScreen} />
-            </EmptyState>
-          )}
-        </QueryContent>
-      </ScrollScreen>
-    );
-  }
   return (
-    <Screen header={header}>
-      <RecordGrid
-        filter={{ salonId }}
-        header={
-          <View className="pb-2">
-            <StatTileRow>
-              <CountTile count={salon.visitCount} singular="Visit" />
-              <WearTile meanWearRating={salon.meanWearRating} ratedCount={salon.ratedCount} />
-            </StatTileRow>
-          </View>
-        }
-        emptyState={null}
-      />
-    </Screen>
+    <ListScreen header={<StackHeader title={query.data?.name ?? "Salon"} />} query={query} emptyState={emptyState}>
+      {(salon) => (
+        <RecordGrid
+          filter={{ salonId }}
+          header={
+            <View className="pb-2">
+              <StatTileRow>
+                <CountTile count={salon.visitCount} singular="Visit" />
+                <WearTile meanWearRating={salon.meanWearRating} ratedCount={salon.ratedCount} />
+              </StatTileRow>
+            </View>
+          }
+          emptyState={null}
+        />
+      )}
+    </ListScreen>
   );
 }

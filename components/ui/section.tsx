@@ -3,12 +3,12 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 
-interface SectionHeaderProps {
+interface SectionLabelProps {
   title: string;
   action?: { label: string; "aria-label"?: string; onPress: () => void };
 }
 
-export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode {
+export function SectionLabel({ title, action }: SectionLabelProps): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 px-1 py-2">
       <Text role="heading" variant="label" color="muted" className="shrink">
@@ -20,10 +20,10 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode 
   );
 }
 
-export function Section({ children, ...headerProps }: SectionHeaderProps & { children: ReactNode }): ReactNode {
+export function Section({ children, ...headerProps }: SectionLabelProps & { children: ReactNode }): ReactNode {
   return (
     <View>
-      <SectionHeader {...headerProps} />
+      <SectionLabel {...headerProps} />
       {children}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { FieldError } from "@/components/ui/field-error";
-import { SectionHeader } from "@/components/ui/section";
+import { SectionLabel } from "@/components/ui/section";
 import { TextInput, type TextInputProps } from "@/components/ui/text-input";
 import { mergeClassNames } from "@/components/ui/theme";
 
@@ -14,7 +14,7 @@ interface TextFieldProps extends Omit<TextInputProps, "aria-label"> {
 export function TextField({ label, error, className, ...inputProps }: TextFieldProps): ReactNode {
   return (
     <View className={className}>
-      <SectionHeader title={label} />
+      <SectionLabel title={label} />
       <TextInput
         aria-label={label}
         className={mergeClassNames(

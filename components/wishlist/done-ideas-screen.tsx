@@ -7,13 +7,12 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { StackHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
-import { Separator } from "@/components/ui/list-group";
+import { ListGroupItem } from "@/components/ui/list-group-item";
 import { ListRow } from "@/components/ui/list-row";
+import { ListScreen } from "@/components/ui/list-screen";
 import { closeScreen } from "@/components/ui/navigation";
-import { QueryContent } from "@/components/ui/query-content";
-import { Screen, SCREEN_MARGIN, useBottomPadding } from "@/components/ui/screen";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { mergeClassNames, useIsLargeText } from "@/components/ui/theme";
+import { SCREEN_MARGIN, useBottomPadding } from "@/components/ui/screen";
+import { useIsLargeText } from "@/components/ui/theme";
 import { openIdeaEditor } from "@/components/wishlist/open-idea-editor";
 import { formatDisplayDate } from "@/domain/calendar-date";
 import { formatIdeaTitle } from "@/domain/idea";
@@ -23,47 +22,32 @@ import { type DoneIdea, listDoneIdeas } from "@/services/wishlist";
 export function DoneIdeasScreen(): ReactNode {
   const query = useDatabaseQuery(listDoneIdeas);
   const paddingBottom = useBottomPadding();
-  const doneIdeas = query.data ?? [];
-  const header = <StackHeader title="Done" />;
+  const emptyState = (
+    <EmptyState
+      icon="check-circle"
+      title="Nothing done yet"
+      message="Mark an idea as done once you wear it, and it shows up here."
+    >
+      <Button label="Back to wishlist" variant="secondary" onPress={closeScreen} />
+    </EmptyState>
+  );
 
-  if (doneIdeas.length === 0) {
-    return (
-      <ScrollScreen header={header}>
-        <QueryContent query={query}>
-          {() => (
-            <EmptyState
-              icon="check-circle"
-              title="Nothing done yet"
-              message="Mark an idea as done once you wear it, and it shows up here."
-            >
-              <Button label="Back to wishlist" variant="secondary" onPress={closeScreen} />
-            </EmptyState>
-          )}
-        </QueryContent>
-      </ScrollScreen>
-    );
-  }
   return (
-    <Screen header={header}>
-      <FlashList
-        data={doneIdeas}
-        keyExtractor={({ idea }) => idea.id}
-        renderItem={({ item, index }) => (
-          <View
-            className={mergeClassNames(
-              "overflow-hidden border-continuous bg-card",
-              index === 0 && "rounded-t-2xl",
-              index === doneIdeas.length - 1 && "rounded-b-2xl",
-            )}
-          >
-            {index > 0 && <Separator />}
-            <DoneIdeaRow {...item} />
-          </View>
-        )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
-      />
-    </Screen>
+    <ListScreen header={<StackHeader title="Done" />} query={query} emptyState={emptyState}>
+      {(doneIdeas) => (
+        <FlashList
+          data={doneIdeas}
+          keyExtractor={({ idea }) => idea.id}
+          renderItem={({ item, index }) => (
+            <ListGroupItem index={index} itemCount={doneIdeas.length}>
+              <DoneIdeaRow {...item} />
+            </ListGroupItem>
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
+        />
+      )}
+    </ListScreen>
   );
 }
 

@@ -2,9 +2,7 @@ import { useFocusEffect } from "expo-router";
 import type { ReactNode } from "react";
 import { TabHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
-import { QueryContent } from "@/components/ui/query-content";
-import { Screen } from "@/components/ui/screen";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ListScreen } from "@/components/ui/list-screen";
 import { openIdeaEditor } from "@/components/wishlist/open-idea-editor";
 import { WishlistContent } from "@/components/wishlist/wishlist-content";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
@@ -25,16 +23,9 @@ export function WishlistScreen(): ReactNode {
     </TabHeader>
   );
 
-  if (query.data) {
-    return (
-      <Screen header={header}>
-        <WishlistContent {...query.data} />
-      </Screen>
-    );
-  }
   return (
-    <ScrollScreen header={header}>
-      <QueryContent query={query}>{() => null}</QueryContent>
-    </ScrollScreen>
+    <ListScreen header={header} query={query}>
+      {(wishlist) => <WishlistContent {...wishlist} />}
+    </ListScreen>
   );
 }
