@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { getThumbnailFileName } from "@/domain/photo";
-import { addLibraryPhotos, enterText, pressControl, saveAndReadRecord } from "@/test/support/editor-screen";
+import { enterText, pressControl } from "@/test/support/controls";
+import { addLibraryPhotos, saveAndReadRecord } from "@/test/support/editor-screen";
 import { renderApp } from "@/test/support/render-app";
 
 const CARD_LABEL = "March 10, 2025, 4 stars";

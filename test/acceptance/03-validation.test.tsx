@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
+import { pressControl } from "@/test/support/controls";
 import { readRecords } from "@/test/support/drafts";
-import { addLibraryPhotos, pressControl, renderEditor } from "@/test/support/editor-screen";
+import { addLibraryPhotos, renderEditor } from "@/test/support/editor-screen";
 
 test("saving without a photo or a color is blocked with a message", async () => {
   const app = await renderEditor();

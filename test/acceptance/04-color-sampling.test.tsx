@@ -1,6 +1,6 @@
-import { screen, userEvent } from "@testing-library/react-native";
 import { getRecord } from "@/db/record-queries";
 import { buildColor, buildPhoto, buildRecord } from "@/test/support/builders";
+import { pressControl } from "@/test/support/controls";
 import { buildIccProfile, buildIccSegments, insertSegments } from "@/test/support/icc-fixtures";
 import { encodeJpeg, getChannelError } from "@/test/support/jpeg-fixtures";
 import { advanceTimers, renderApp } from "@/test/support/render-app";
@@ -13,8 +13,6 @@ const RED = "#FF0000";
 const RED_IN_DISPLAY_P3 = "#EA3323";
 const RED_AREA_CENTER = { x: 220, y: 300 };
 const MAX_CHANNEL_ERROR = 8;
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 /** Returns a skin-colored photo with one solid area under `RED_AREA_CENTER`. */
 function encodePhoto(areaHex) {
@@ -31,14 +29,14 @@ async function openEditor(jpeg, colors = []) {
 }
 
 async function sampleRedArea(confirmLabel) {
-  await pressButton("Pick a shade from a photo");
+  await pressControl("Pick a shade from a photo");
   await layOutViewport();
   await tapSamplerPhoto(RED_AREA_CENTER);
-  await pressButton(confirmLabel);
+  await pressControl(confirmLabel);
 }
 
 async function saveAndReadColors({ database }) {
-  await pressButton("Save");
+  await pressControl("Save");
   await advanceTimers();
   return (await database.read((transaction) => getRecord(transaction, "record"))).colors;
 }
@@ -57,9 +55,9 @@ test.each([
 test("a sample replaces the swatch of an existing color and keeps its code", async () => {
   const color = buildColor({ code: "N-214", hex: "#14405C" });
   const adapters = await openEditor(encodePhoto(RED), [color]);
-  await pressButton(/^N-214/);
+  await pressControl(/^N-214/);
   await sampleRedArea("Use this shade");
-  await pressButton("Save color");
+  await pressControl("Save color");
   const colors = await saveAndReadColors(adapters);
   expect(colors).toEqual([{ ...color, hex: expect.any(String) }]);
   expect(getChannelError(colors[0].hex, RED)).toBeLessThanOrEqual(MAX_CHANNEL_ERROR);

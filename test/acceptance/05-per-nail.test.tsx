@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { buildColor, buildRecord } from "@/test/support/builders";
+import { pressControl } from "@/test/support/controls";
 import { getNailLabels } from "@/test/support/nail-map";
 import { renderApp } from "@/test/support/render-app";
 import { seedRecords } from "@/test/support/seed";
@@ -18,8 +19,7 @@ const EXPECTED_NAIL_LABELS = [
   "Right pinky, Color A",
 ];
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
-const pressRadio = async (name) => userEvent.press(await screen.findByRole("radio", { name }));
+const pressRadio = (name) => pressControl(name, "radio");
 
 /** Gives the ring fingers color B and a note, and the other nails color A. Ends on Record Detail. */
 async function saveAccentNails() {
@@ -27,16 +27,16 @@ async function saveAccentNails() {
   const colors = [buildColor({ code: "Color A", hex: "#14405C" }), buildColor({ code: "Color B", hex: "#D99A2B" })];
   await seedRecords(adapters, [buildRecord({ id: "record", colors })]);
   await renderApp({ adapters, initialUrl: "/record/record" });
-  await pressButton("Edit");
-  await pressButton(/^Nails/);
+  await pressControl("Edit");
+  await pressControl(/^Nails/);
   await pressRadio("Color A");
-  await pressButton("Apply to all");
+  await pressControl("Apply to all");
   await pressRadio(/^Left ring finger/);
   await pressRadio("Color B");
   await userEvent.paste(screen.getByLabelText("Nail note"), "gems at base");
-  await pressButton("Mirror hands");
-  await pressButton("Done");
-  await pressButton("Save");
+  await pressControl("Mirror hands");
+  await pressControl("Done");
+  await pressControl("Save");
   await screen.findByRole("heading", { name: "March 1, 2025" });
 }
 
@@ -50,7 +50,7 @@ test("Record Detail shows color B and the note only on the ring fingers", async 
 test("Salon View shows color B and the note only on the ring fingers", async () => {
   await saveAccentNails();
 
-  await pressButton("Salon View");
+  await pressControl("Salon View");
 
   expect(await screen.findByLabelText("Color B, Ring fingers")).toBeOnTheScreen();
   expect(screen.getByLabelText("Ring fingers: gems at base")).toBeOnTheScreen();

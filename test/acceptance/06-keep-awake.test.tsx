@@ -1,8 +1,9 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { millisecondsInMinute } from "date-fns/constants";
 import { router } from "expo-router";
 import { emitAppStateChange } from "@/test/support/app-state";
 import { buildRecord } from "@/test/support/builders";
+import { pressControl } from "@/test/support/controls";
 import { advanceTimers, renderApp } from "@/test/support/render-app";
 import { seedRecords } from "@/test/support/seed";
 import { createTestAdapters } from "@/test/support/test-adapters";
@@ -22,13 +23,11 @@ jest.mock("expo-keep-awake", () => ({
   },
 }));
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
-
 async function openSalonView() {
   const adapters = await createTestAdapters();
   await seedRecords(adapters, [buildRecord({ id: "record" })]);
   await renderApp({ adapters, initialUrl: "/record/record" });
-  await pressButton("Salon View");
+  await pressControl("Salon View");
   await screen.findByRole("button", { name: "Close" });
 }
 
@@ -40,7 +39,7 @@ test("the screen stays on while Salon View is idle past the auto-lock time", asy
 
 test("auto-lock resumes after Close, also after a return from the background", async () => {
   await openSalonView();
-  await pressButton("Close");
+  await pressControl("Close");
   await emitAppStateChange("background");
   await emitAppStateChange("active");
   expect(mockDevice.isScreenKeptOn).toBe(false);
@@ -62,7 +61,7 @@ test("auto-lock resumes while another screen covers Salon View", async () => {
 
 test("the screen stays on while a photo of Salon View is open", async () => {
   await openSalonView();
-  await pressButton(/^Finished photo/);
+  await pressControl(/^Finished photo/);
   await screen.findByRole("button", { name: "Close photo" });
   expect(mockDevice.isScreenKeptOn).toBe(true);
 });

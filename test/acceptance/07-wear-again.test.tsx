@@ -1,7 +1,8 @@
 import { getStoredFileNames } from "@/domain/photo";
 import { buildColor, buildPhoto, buildRecord } from "@/test/support/builders";
+import { pressControl } from "@/test/support/controls";
 import { readDrafts, readRecords } from "@/test/support/drafts";
-import { addLibraryPhotos, pressControl, saveAndReadRecord } from "@/test/support/editor-screen";
+import { addLibraryPhotos, saveAndReadRecord } from "@/test/support/editor-screen";
 import { renderApp } from "@/test/support/render-app";
 import { seedRecords } from "@/test/support/seed";
 import { createTestAdapters } from "@/test/support/test-adapters";

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { buildIdea, buildPhoto } from "@/test/support/builders";
+import { pressControl } from "@/test/support/controls";
 import { failNextWrite, readRecords } from "@/test/support/drafts";
-import { pressControl, saveAndReadRecord } from "@/test/support/editor-screen";
+import { saveAndReadRecord } from "@/test/support/editor-screen";
 import { readIdeas } from "@/test/support/ideas";
 import { renderWishlist } from "@/test/support/wishlist-screen";
 

@@ -1,9 +1,10 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { activateKeepAwakeAsync } from "expo-keep-awake";
 import { router } from "expo-router";
 import { loadSettings } from "@/services/settings";
 import { BACKUP_SETTINGS, buildArchive, createJournal } from "@/test/support/backup";
 import { buildIdea, buildPhoto, buildRecord } from "@/test/support/builders";
+import { pressControl } from "@/test/support/controls";
 import { advanceTimers, renderApp } from "@/test/support/render-app";
 
 jest.mock("expo-keep-awake", () => ({
@@ -16,7 +17,6 @@ const CONTENT = {
   ideas: [buildIdea()],
 };
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function openBackupScreen(content?) {
@@ -32,7 +32,7 @@ async function startPausedBackup() {
   let resolveRead;
   const promise = new Promise<Uint8Array>((resolve) => (resolveRead = resolve));
   jest.spyOn(app.adapters.photoStorage, "readFile").mockReturnValueOnce(promise);
-  await pressButton("Save a backup");
+  await pressControl("Save a backup");
   await screen.findByText("1 of 2 photos");
   return { ...app, resumeBackup: () => act(async () => resolveRead(new Uint8Array(1))) };
 }
@@ -46,15 +46,15 @@ describe("saving", () => {
 
   test("the result names the content and the file", async () => {
     await openBackupScreen(CONTENT);
-    await pressButton("Save a backup");
+    await pressControl("Save a backup");
     await expectText("1 manicure, 1 idea and 2 photos, all in one file.");
     await expectText("topcoat-backup-2025-03-10-120000.zip");
   });
 
   test("the date of the last backup survives a restart", async () => {
     const app = await openBackupScreen(CONTENT);
-    await pressButton("Save a backup");
-    await pressButton("Done");
+    await pressControl("Save a backup");
+    await pressControl("Done");
     await app.restart("/settings/backup");
     expect(await screen.findByRole("heading", { name: "March 10, 2025" })).toBeOnTheScreen();
   });
@@ -62,16 +62,16 @@ describe("saving", () => {
   test("the result reports a photo that was already missing", async () => {
     const { adapters } = await openBackupScreen(CONTENT);
     await adapters.photoStorage.deleteFile("a.jpg");
-    await pressButton("Save a backup");
+    await pressControl("Save a backup");
     await expectText("1 photo left out");
   });
 
   test("a failed backup names the cause and does not count as the last backup", async () => {
     const { adapters } = await openBackupScreen(CONTENT);
     adapters.backupStorage.setAvailableBytes(0);
-    await pressButton("Save a backup");
+    await pressControl("Save a backup");
     await expectText(/There isn’t enough space in that folder/);
-    await pressButton("Close");
+    await pressControl("Close");
     await expectText("No backup yet");
   });
 
@@ -82,7 +82,7 @@ describe("saving", () => {
 
   test("Cancel stops the backup and leaves no file", async () => {
     const { adapters, resumeBackup } = await startPausedBackup();
-    await pressButton("Cancel");
+    await pressControl("Cancel");
     await resumeBackup();
     await expectText("Backup stopped");
     expect(adapters.backupStorage.files.size).toBe(0);
@@ -90,7 +90,7 @@ describe("saving", () => {
 
   test("Back asks before stopping, and declining lets the backup finish", async () => {
     const { adapters, resumeBackup } = await startPausedBackup();
-    await pressButton("Back");
+    await pressControl("Back");
     await resumeBackup();
     await expectText("Backup saved");
     expect(adapters.dialogs.requests).toMatchObject([{ title: "Stop this backup?" }]);
@@ -102,13 +102,13 @@ describe("restoring", () => {
     const archive = await buildArchive(CONTENT);
     const app = await openBackupScreen(journalContent);
     app.adapters.backupStorage.queueFile(archive);
-    await pressButton("Restore from a backup");
+    await pressControl("Restore from a backup");
     return app;
   }
 
   test("the Journal shows the restored record", async () => {
     await restoreContent();
-    await pressButton("Open my journal");
+    await pressControl("Open my journal");
     expect(await screen.findByRole("button", { name: "March 1, 2025, Studio Iris" })).toBeOnTheScreen();
   });
 
@@ -126,13 +126,13 @@ describe("restoring", () => {
   test("a refused file gets a message that names the cause", async () => {
     const { adapters } = await openBackupScreen();
     adapters.backupStorage.queueFile(new TextEncoder().encode("Shopping list"));
-    await pressButton("Restore from a backup");
+    await pressControl("Restore from a backup");
     await expectText(/This file isn’t a Topcoat backup.*Your journal hasn’t changed/s);
   });
 
   test("closing the file picker returns to the overview", async () => {
     await openBackupScreen();
-    await pressButton("Restore from a backup");
+    await pressControl("Restore from a backup");
     await advanceTimers();
     expect(screen.getByRole("button", { name: "Restore from a backup" })).toBeEnabled();
   });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { buildColor, buildRecord } from "@/test/support/builders";
-import { enterText, pressControl, renderEdit, renderEditor, saveAndReadRecord } from "@/test/support/editor-screen";
+import { enterText, pressControl } from "@/test/support/controls";
+import { renderEdit, renderEditor, saveAndReadRecord } from "@/test/support/editor-screen";
 import { renderApp } from "@/test/support/render-app";
 
 const NAVY = { brand: "Atelier Gel", code: "N-214", hex: "#14405C" };

@@ -2,15 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { deleteRecord } from "@/services/delete-record";
 import { buildPhoto, buildPickedImage, buildRecord } from "@/test/support/builders";
+import { enterText, pressControl } from "@/test/support/controls";
 import { readDrafts, seedDraft } from "@/test/support/drafts";
-import {
-  addLibraryPhotos,
-  enterText,
-  pressControl,
-  renderEdit,
-  renderEditor,
-  saveAndReadRecord,
-} from "@/test/support/editor-screen";
+import { addLibraryPhotos, renderEdit, renderEditor, saveAndReadRecord } from "@/test/support/editor-screen";
 import { advanceTimers, renderApp } from "@/test/support/render-app";
 import { seedRecords } from "@/test/support/seed";
 import { createTestAdapters } from "@/test/support/test-adapters";

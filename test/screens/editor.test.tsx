@@ -2,15 +2,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { upsertIdea } from "@/db/ideas";
 import { buildIdea, buildPhoto, buildPickedImage, buildRecord } from "@/test/support/builders";
+import { enterText, pressControl } from "@/test/support/controls";
 import { failNextWrite, readDrafts, readRecords } from "@/test/support/drafts";
-import {
-  addLibraryPhotos,
-  enterText,
-  pressControl,
-  renderEdit,
-  renderEditor,
-  saveAndReadRecord,
-} from "@/test/support/editor-screen";
+import { addLibraryPhotos, renderEdit, renderEditor, saveAndReadRecord } from "@/test/support/editor-screen";
 import { advanceTimers, renderApp } from "@/test/support/render-app";
 import { createTestAdapters } from "@/test/support/test-adapters";
 

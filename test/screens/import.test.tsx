@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { getCaptureTime } from "@/domain/library-asset";
 import { emitAppStateChange } from "@/test/support/app-state";
 import { buildPhoto, buildRecord } from "@/test/support/builders";
+import { pressControl } from "@/test/support/controls";
 import { readRecords } from "@/test/support/drafts";
 import { importVisiblePhotos, pressButton } from "@/test/support/import-screen";
 import { buildAsset, listCaptureTimes, seedLibrary } from "@/test/support/library";
@@ -28,7 +29,7 @@ beforeEach(async () => {
 const openImport = () => renderApp({ adapters, initialUrl: "/import" });
 const findHeading = (name: string) => screen.findByRole("heading", { name });
 const findPhotos = () => screen.findAllByRole("checkbox", { name: /^Photo/ });
-const pressPhoto = async (name: RegExp) => userEvent.press(await screen.findByRole("checkbox", { name }));
+const pressPhoto = (name) => pressControl(name, "checkbox");
 
 describe("access", () => {
   test("the explanation comes before the prompt", async () => {

@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { deleteRecord } from "@/services/delete-record";
 import { emitAppStateChange } from "@/test/support/app-state";
 import { buildRecord } from "@/test/support/builders";
+import { pressControl } from "@/test/support/controls";
 import { getCardLabels } from "@/test/support/journal-screen";
 import { advanceTimers, renderApp } from "@/test/support/render-app";
 import { seedRecords } from "@/test/support/seed";
@@ -18,7 +19,7 @@ async function renderJournal(fieldSets, adapterOverrides) {
   return app;
 }
 
-const pressChip = (name) => userEvent.press(screen.getByRole("checkbox", { name }));
+const pressChip = (name) => pressControl(name, "checkbox");
 const typeSearch = (text) => userEvent.type(screen.getByRole("searchbox", { name: "Search" }), text);
 const expectCards = (labels) => waitFor(() => expect(getCardLabels()).toEqual(labels));
 const queryWearingNow = () => screen.queryByRole("button", { name: /^Wearing now/ });

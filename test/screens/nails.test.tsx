@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { createRecordDraft } from "@/domain/record-draft";
 import { useRecordDraftStore } from "@/store/record-draft";
 import { buildColor, buildRecord } from "@/test/support/builders";
+import { pressControl } from "@/test/support/controls";
 import { getNailLabels } from "@/test/support/nail-map";
 import { renderApp } from "@/test/support/render-app";
 
@@ -16,8 +17,7 @@ async function renderSheet(fields = {}) {
   return app;
 }
 
-const pressButton = (name) => userEvent.press(screen.getByRole("button", { name }));
-const pressRadio = (name) => userEvent.press(screen.getByRole("radio", { name }));
+const pressRadio = (name) => pressControl(name, "radio");
 const changeNote = (text) => fireEvent.changeText(screen.getByLabelText("Nail note"), text);
 const getSetNailLabels = () => getNailLabels().filter((label) => !label.endsWith("no color"));
 
@@ -37,7 +37,7 @@ describe("one nail", () => {
 
   test("an arrow selects the adjacent nail", async () => {
     await renderSheet();
-    await pressButton("Next nail");
+    await pressControl("Next nail");
     expect(screen.getByRole("radio", { name: /^Left ring finger/ })).toBeChecked();
   });
 
@@ -46,7 +46,7 @@ describe("one nail", () => {
     ["From photo", "/sampler"],
   ])("without colors, %j opens %s", async (name, expectedPathname) => {
     const app = await renderSheet({ colors: [] });
-    await pressButton(name);
+    await pressControl(name);
     expect(app.getPathname()).toBe(expectedPathname);
   });
 });
@@ -70,38 +70,38 @@ describe("note", () => {
 describe("copying", () => {
   test("Apply to all copies the color and note to ten nails", async () => {
     await renderSheet({ nails: [PINKY_NAIL] });
-    await pressButton("Apply to all");
+    await pressControl("Apply to all");
     expect(getNailLabels().filter((label) => label.endsWith("Navy, Gems"))).toHaveLength(10);
   });
 
   test("Apply to all from a blank nail erases nothing", async () => {
     await renderSheet({ nails: [{ ...PINKY_NAIL, finger: "ring" }] });
-    await pressButton("Apply to all");
+    await pressControl("Apply to all");
     expect(getSetNailLabels()).toEqual(["Left ring finger, Navy, Gems"]);
   });
 
   test("Mirror hands copies the selected hand over the other", async () => {
     await renderSheet({ nails: [PINKY_NAIL, { ...PINKY_NAIL, hand: "right", finger: "thumb" }] });
-    await pressButton("Mirror hands");
+    await pressControl("Mirror hands");
     expect(getSetNailLabels()).toEqual(["Left pinky, Navy, Gems", "Right pinky, Navy, Gems"]);
   });
 
   test("Mirror hands fills the selected hand when it is blank", async () => {
     await renderSheet({ nails: [{ ...PINKY_NAIL, hand: "right" }] });
-    await pressButton("Mirror hands");
+    await pressControl("Mirror hands");
     expect(getSetNailLabels()).toEqual(["Left pinky, Navy, Gems", "Right pinky, Navy, Gems"]);
   });
 
   test.each(["Apply to all", "Mirror hands"])("Undo reverts %s", async (name) => {
     await renderSheet({ nails: [PINKY_NAIL] });
-    await pressButton(name);
-    await pressButton("Undo");
+    await pressControl(name);
+    await pressControl("Undo");
     expect(getSetNailLabels()).toEqual(["Left pinky, Navy, Gems"]);
   });
 
   test("a later change removes Undo, which would discard it", async () => {
     await renderSheet({ nails: [PINKY_NAIL] });
-    await pressButton("Apply to all");
+    await pressControl("Apply to all");
     await changeNote("Foil");
     expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
   });

@@ -1,6 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { upsertIdea } from "@/db/ideas";
 import { buildColor, buildIdea, buildPhoto, buildRecord } from "@/test/support/builders";
+import { pressControl } from "@/test/support/controls";
 import { getCardLabels } from "@/test/support/journal-screen";
 import { encodeJpeg } from "@/test/support/jpeg-fixtures";
 import { advanceTimers, renderApp } from "@/test/support/render-app";
@@ -29,11 +30,6 @@ async function renderRoute(initialUrl, records = RECORDS, prepareAdapters = asyn
   return app;
 }
 
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await advanceTimers();
-}
-
 /** Returns the names of the rated polishes on screen, in order. */
 function getPolishNames() {
   return screen
@@ -44,7 +40,7 @@ function getPolishNames() {
 describe("My polishes", () => {
   test("the Colors tile opens the list, with each polish's use and wear", async () => {
     await renderRoute("/trends");
-    await pressControl("button", "3 Colors");
+    await pressControl("3 Colors");
     const name = "Navy, Mochi, 2 times, last Mar 4, 2025, wear 3.0 from 2 ratings";
     expect(screen.getByRole("button", { name })).toBeOnTheScreen();
   });
@@ -58,7 +54,7 @@ describe("My polishes", () => {
   test("a search without matches offers to show all polishes", async () => {
     await renderRoute("/polishes");
     await userEvent.type(screen.getByRole("searchbox", { name: "Search polishes" }), "zz");
-    await pressControl("button", "Show all polishes");
+    await pressControl("Show all polishes");
     expect(getPolishNames()).toHaveLength(3);
   });
 
@@ -71,13 +67,13 @@ describe("My polishes", () => {
 describe("a polish", () => {
   test("shows only its records", async () => {
     await renderRoute("/polishes");
-    await pressControl("button", /^Navy/);
+    await pressControl(/^Navy/);
     expect(getCardLabels()).toEqual(["March 4, 2025, 2 stars", "March 2, 2025, 4 stars"]);
   });
 
   test("shows the wear of the records that it shares with another polish", async () => {
     await renderRoute("/polishes");
-    await pressControl("button", /^Cherry/);
+    await pressControl(/^Cherry/);
     expect(
       screen.getByRole("button", { name: "Navy, Mochi, Together once, wear 4.0 from 1 rating" }),
     ).toBeOnTheScreen();
@@ -85,13 +81,13 @@ describe("a polish", () => {
 
   test("without companions, says to add base and top coats", async () => {
     await renderRoute("/polishes");
-    await pressControl("button", /^Garnet/);
+    await pressControl(/^Garnet/);
     expect(screen.getByText(/^Add your base and top coats/)).toBeOnTheScreen();
   });
 
   test.each(["", "Mix 50%50", "R&B #2 + 美甲?"])("opens when its code is '%s'", async (code) => {
     await renderRoute("/polishes", [{ wearRating: 4, colors: [{ code }] }]);
-    await pressControl("button", /, wear 4/);
+    await pressControl(/, wear 4/);
     expect(screen.getByRole("group", { name: "1 Time worn" })).toBeOnTheScreen();
   });
 
@@ -102,8 +98,8 @@ describe("a polish", () => {
 
   test("finds similar shades", async () => {
     await renderRoute("/polishes");
-    await pressControl("button", /^Garnet/);
-    await pressControl("button", "Find similar");
+    await pressControl(/^Garnet/);
+    await pressControl("Find similar");
     expect(getPolishNames()).toEqual(["Garnet", "Cherry"]);
   });
 });
@@ -111,8 +107,8 @@ describe("a polish", () => {
 describe("find by color", () => {
   test("a chosen shade lists the closest polishes and manicures, without far ones", async () => {
     await renderRoute("/find-by-color");
-    await pressControl("radio", "Classic red");
-    await pressControl("button", "Show matches");
+    await pressControl("Classic red", "radio");
+    await pressControl("Show matches");
     expect(getPolishNames()).toEqual(["Cherry", "Garnet"]);
     expect(getCardLabels()).toEqual(["March 2, 2025, 4 stars", "March 3, 2025, 5 stars"]);
   });
@@ -120,7 +116,7 @@ describe("find by color", () => {
   test("an incomplete hex value gets a message and stays in the field", async () => {
     await renderRoute("/find-by-color");
     await userEvent.type(screen.getByLabelText("Hex value"), "#C8");
-    await pressControl("button", "Show matches");
+    await pressControl("Show matches");
     expect(screen.getByText(/^Choose a shade, or type/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Hex value")).toHaveDisplayValue("#C8");
   });
@@ -137,7 +133,7 @@ describe("find by color", () => {
 
   test("Change shade returns to the picker with the current shade", async () => {
     await renderRoute("/find-by-color?hex=c8102e");
-    await pressControl("button", "Change shade");
+    await pressControl("Change shade");
     expect(screen.getByRole("radio", { name: "Classic red" })).toBeChecked();
   });
 
@@ -150,10 +146,10 @@ describe("find by color", () => {
       );
       await database.write((transaction) => upsertIdea(transaction, buildIdea({ title: "Midnight", photos: [photo] })));
     });
-    await pressControl("button", "Pick a shade from Midnight, photo 1");
+    await pressControl("Pick a shade from Midnight, photo 1");
     await layOutViewport();
     await tapSamplerPhoto({ x: 150, y: 200 });
-    await pressControl("button", "Find this shade");
+    await pressControl("Find this shade");
     expect(getPolishNames()).toEqual(["Navy"]);
   });
 });

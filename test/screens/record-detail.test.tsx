@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { upsertIdea } from "@/db/ideas";
 import { getRecord } from "@/db/record-queries";
 import { buildColor, buildIdea, buildPhoto, buildRecord } from "@/test/support/builders";
+import { pressControl } from "@/test/support/controls";
 import { renderApp } from "@/test/support/render-app";
 import { seedRecords } from "@/test/support/seed";
 import { createTestAdapters } from "@/test/support/test-adapters";
@@ -15,7 +16,6 @@ async function renderRecord(fields = {}, seedOtherData = async (_adapters) => {}
   return app;
 }
 
-const pressButton = (name) => userEvent.press(screen.getByRole("button", { name }));
 const readRecord = ({ adapters }) => adapters.database.read((transaction) => getRecord(transaction, "record"));
 const getFavoriteButton = () => screen.getByRole("checkbox", { name: "Favorite" });
 
@@ -45,14 +45,14 @@ describe("content", () => {
 
   test("a bare import invites adding details in the editor", async () => {
     const app = await renderRecord({ imported: true });
-    await pressButton("Add details");
+    await pressControl("Add details");
     expect(app.getPathname()).toBe("/editor");
   });
 
   test("a deleted record says so and leads to the Journal", async () => {
     const app = await renderApp({ initialUrl: "/record/deleted" });
     await screen.findByRole("heading", { name: "This manicure was deleted" });
-    await pressButton("Back to Journal");
+    await pressControl("Back to Journal");
     expect(app.getPathname()).toBe("/");
   });
 
@@ -63,7 +63,7 @@ describe("content", () => {
     await renderApp({ adapters, initialUrl: "/record/record" });
     await screen.findByRole("button", { name: "Retry" });
     readSpy.mockRestore();
-    await pressButton("Retry");
+    await pressControl("Retry");
     expect(await screen.findByRole("heading", { name: "March 1, 2025" })).toBeOnTheScreen();
   });
 });
@@ -71,7 +71,7 @@ describe("content", () => {
 describe("links", () => {
   test("a color opens its polish, also when the code has URL characters", async () => {
     await renderRecord({ photos: [], colors: [buildColor({ code: "50%50 R&B #2" })] });
-    await pressButton(/^50%50 R&B #2/);
+    await pressControl(/^50%50 R&B #2/);
     expect(await screen.findByRole("heading", { name: "50%50 R&B #2" })).toBeOnTheScreen();
   });
 
@@ -79,7 +79,7 @@ describe("links", () => {
     const app = await renderRecord({ sourceRecordId: "source" }, (adapters) =>
       seedRecords(adapters, [buildRecord({ id: "source", date: "2024-06-02" })]),
     );
-    await pressButton("Worn again from, June 2, 2024");
+    await pressControl("Worn again from, June 2, 2024");
     expect(app.getPathname()).toBe("/record/source");
   });
 
@@ -87,7 +87,7 @@ describe("links", () => {
     const app = await renderRecord({ fromIdeaId: "idea" }, ({ database }) =>
       database.write((transaction) => upsertIdea(transaction, buildIdea({ id: "idea", title: "Chrome tips" }))),
     );
-    await pressButton("From your wishlist, Chrome tips");
+    await pressControl("From your wishlist, Chrome tips");
     expect(app.getPathname()).toBe("/idea-editor");
   });
 });
@@ -95,20 +95,20 @@ describe("links", () => {
 describe("ratings and favorite", () => {
   test("a star stores the rating", async () => {
     const app = await renderRecord();
-    await pressButton("Finish: 4 stars");
+    await pressControl("Finish: 4 stars");
     expect(await readRecord(app)).toMatchObject({ finishRating: 4 });
   });
 
   test("the current star clears the rating", async () => {
     const app = await renderRecord({ wearRating: 3 });
-    await pressButton("Wear: 3 stars");
+    await pressControl("Wear: 3 stars");
     expect(await readRecord(app)).toMatchObject({ wearRating: null });
   });
 
   test("a rating shows before its write ends", async () => {
     const app = await renderRecord();
     jest.spyOn(app.adapters.database, "write").mockReturnValue(new Promise(() => {}));
-    await pressButton("Wear: 5 stars");
+    await pressControl("Wear: 5 stars");
     expect(screen.getByLabelText("Wear rating")).toHaveAccessibilityValue({ now: 5 });
   });
 
@@ -131,7 +131,7 @@ describe("deletion", () => {
   test("confirming deletes the record and returns to the Journal", async () => {
     const app = await renderRecord();
     app.adapters.dialogs.queueAnswer(true);
-    await pressButton("Delete manicure");
+    await pressControl("Delete manicure");
     await waitFor(() => expect(app.getPathname()).toBe("/"));
     expect(await readRecord(app)).toBeNull();
   });
@@ -139,7 +139,7 @@ describe("deletion", () => {
   test("cancelling keeps the record", async () => {
     const app = await renderRecord();
     app.adapters.dialogs.queueAnswer(false);
-    await pressButton("Delete manicure");
+    await pressControl("Delete manicure");
     expect(await readRecord(app)).not.toBeNull();
   });
 
@@ -147,7 +147,7 @@ describe("deletion", () => {
     const app = await renderRecord();
     jest.spyOn(app.adapters.database, "write").mockRejectedValue(new Error("disk I/O error"));
     app.adapters.dialogs.queueAnswer(true);
-    await pressButton("Delete manicure");
+    await pressControl("Delete manicure");
     expect(await screen.findByRole("alert")).toHaveTextContent(/still in your journal/);
   });
 });

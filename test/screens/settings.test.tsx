@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { upsertIdea } from "@/db/ideas";
 import { resolveNames } from "@/db/names";
@@ -7,6 +7,7 @@ import { getDefaultSettings } from "@/domain/settings";
 import { saveSettings } from "@/services/settings";
 import { emitAppStateChange } from "@/test/support/app-state";
 import { buildIdea, buildRecord } from "@/test/support/builders";
+import { enterText } from "@/test/support/controls";
 import { failNextWrite, readRecords } from "@/test/support/drafts";
 import { advanceTimers, renderApp } from "@/test/support/render-app";
 import { seedRecords } from "@/test/support/seed";
@@ -37,31 +38,27 @@ async function renderRoute(initialUrl) {
   return app;
 }
 
-async function pressControl(name, role = "button") {
+/** A sheet repeats the labels of the list beneath it, and comes later in the tree. */
+async function pressLastControl(name, role = "button") {
   await userEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-  await advanceTimers();
-}
-
-async function enterText(label, text) {
-  await fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTimers();
 }
 
 const queryButton = (name) => screen.queryByRole("button", { name });
 
 async function chooseEuro() {
-  await pressControl("Default currency, USD");
+  await pressLastControl("Default currency, USD");
   await enterText("Search currencies", "eur");
-  await pressControl("Euro, EUR", "radio");
+  await pressLastControl("Euro, EUR", "radio");
 }
 
 describe("Settings", () => {
   test("the default currency and the reminder delay survive a restart", async () => {
     const app = await renderRoute("/settings");
     await chooseEuro();
-    await pressControl("Rating reminder, 14 days");
-    await pressControl("21 days", "checkbox");
-    await pressControl("One day later");
+    await pressLastControl("Rating reminder, 14 days");
+    await pressLastControl("21 days", "checkbox");
+    await pressLastControl("One day later");
 
     await app.restart("/settings");
     expect(queryButton("Default currency, EUR")).toBeOnTheScreen();
@@ -82,15 +79,15 @@ describe("Settings", () => {
   ])("a reminder delay of %i disables “%s”", async (reminderDelayDays, label) => {
     await saveSettings({ ...getDefaultSettings("USD"), reminderDelayDays });
     await renderRoute("/settings");
-    await pressControl(/^Rating reminder/);
+    await pressLastControl(/^Rating reminder/);
     expect(queryButton(label)).toBeDisabled();
   });
 
   test("a delay that fails to save shows an error and keeps the previous value", async () => {
     await renderRoute("/settings");
-    await pressControl("Rating reminder, 14 days");
+    await pressLastControl("Rating reminder, 14 days");
     jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error("write failed"));
-    await pressControl("7 days", "checkbox");
+    await pressLastControl("7 days", "checkbox");
     expect(screen.getByRole("alert")).toHaveTextContent(/^Couldn’t save/);
     expect(screen.getByRole("checkbox", { name: "14 days" })).toBeChecked();
   });
@@ -99,7 +96,7 @@ describe("Settings", () => {
     adapters.reminderScheduler.setPermission("denied");
     await renderRoute("/settings");
     expect(queryButton("Rating reminder, Notifications off, 14 days")).toBeOnTheScreen();
-    await pressControl("Open Settings");
+    await pressLastControl("Open Settings");
     expect(adapters.openSettings).toHaveBeenCalledTimes(1);
   });
 
@@ -124,14 +121,14 @@ describe("Settings", () => {
     ["Restore from a backup", "/settings/backup"],
   ])("“%s” opens %s", async (label, expectedPathname) => {
     const app = await renderRoute("/settings");
-    await pressControl(label);
+    await pressLastControl(label);
     expect(app.getPathname()).toBe(expectedPathname);
   });
 
   test("a More apps row opens its store link", async () => {
     adapters.moreApps.list.mockResolvedValue([LISTING]);
     await renderRoute("/settings");
-    await pressControl("Sillage, A perfume diary.", "link");
+    await pressLastControl("Sillage, A perfume diary.", "link");
     expect(openURL).toHaveBeenCalledWith(LISTING.storeUrl);
   });
 
@@ -157,8 +154,8 @@ describe("Salons and tags", () => {
     await seedJournal();
     await renderRoute("/settings");
     jest.spyOn(adapters.database, "read").mockRejectedValueOnce(new Error("disk I/O error"));
-    await pressControl("Salons, 2");
-    await pressControl("Retry");
+    await pressLastControl("Salons, 2");
+    await pressLastControl("Retry");
     expect(queryButton("Iris, 2 manicures")).toBeOnTheScreen();
   });
 
@@ -174,32 +171,32 @@ describe("Salons and tags", () => {
     beforeEach(async () => {
       await seedJournal();
       await renderRoute("/settings/salons");
-      await pressControl("Iris, 2 manicures");
+      await pressLastControl("Iris, 2 manicures");
     });
 
     test("a change of case renames it", async () => {
       await enterText("Name", "IRIS");
-      await pressControl("Rename");
+      await pressLastControl("Rename");
       expect(queryButton(/^IRIS, 2 manicures$/)).toBeOnTheScreen();
     });
 
     test("a blank name shows its error", async () => {
       await enterText("Name", " ");
-      await pressControl("Rename");
+      await pressLastControl("Rename");
       expect(screen.getByRole("alert")).toHaveTextContent("Enter a name.");
     });
 
     test("a failed rename shows an error and keeps the typed name", async () => {
       await enterText("Name", "Opal");
       failNextWrite(adapters);
-      await pressControl("Rename");
+      await pressLastControl("Rename");
       expect(screen.getByRole("alert")).toHaveTextContent(/^Couldn’t rename it/);
       expect(screen.getByDisplayValue("Opal")).toBeOnTheScreen();
     });
 
     test("Cancel asks before it discards a typed name", async () => {
       await enterText("Name", "Opal");
-      await pressControl("Cancel");
+      await pressLastControl("Cancel");
       expect(adapters.dialogs.requests).toMatchObject([{ title: "Discard the new name?" }]);
       expect(screen.getByDisplayValue("Opal")).toBeOnTheScreen();
     });
@@ -208,20 +205,20 @@ describe("Salons and tags", () => {
       await enterText("Name", " lune");
       expect(screen.getByRole("alert")).toHaveTextContent(/^You already have “Lune”/);
       adapters.dialogs.queueAnswer(true);
-      await pressControl("Merge");
+      await pressLastControl("Merge");
       expect(queryButton("Lune, 3 manicures")).toBeOnTheScreen();
     });
 
     test("a deletion states the affected count, and removes the row", async () => {
       adapters.dialogs.queueAnswer(true);
-      await pressControl("Delete salon");
+      await pressLastControl("Delete salon");
       expect(adapters.dialogs.requests[0].message).toContain("takes the salon off 2 manicures.");
       expect(queryButton(/^Iris/)).toBeNull();
     });
 
     test("a declined deletion changes nothing", async () => {
-      await pressControl("Delete salon");
-      await pressControl("Cancel");
+      await pressLastControl("Delete salon");
+      await pressLastControl("Cancel");
       expect(queryButton("Iris, 2 manicures")).toBeOnTheScreen();
     });
   });
@@ -229,10 +226,10 @@ describe("Salons and tags", () => {
   test("merging into a chosen tag states the affected records and ideas", async () => {
     await seedJournal();
     await renderRoute("/settings/tags");
-    await pressControl("Bridal, 2 manicures and 1 idea");
-    await pressControl("Merge into another tag");
+    await pressLastControl("Bridal, 2 manicures and 1 idea");
+    await pressLastControl("Merge into another tag");
     adapters.dialogs.queueAnswer(true);
-    await pressControl("Wedding, 1 manicure");
+    await pressLastControl("Wedding, 1 manicure");
     expect(adapters.dialogs.requests[0].message).toContain("2 manicures and 1 idea will move to “Wedding”");
     expect(queryButton("Wedding, 2 manicures and 1 idea")).toBeOnTheScreen();
   });

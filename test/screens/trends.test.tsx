@@ -2,6 +2,7 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 import { updateSettings } from "@/hooks/use-settings";
 import { emitAppStateChange } from "@/test/support/app-state";
 import { buildColor, buildRecord } from "@/test/support/builders";
+import { pressControl } from "@/test/support/controls";
 import { advanceTimers, renderApp } from "@/test/support/render-app";
 import { seedRecords } from "@/test/support/seed";
 import { createTestAdapters } from "@/test/support/test-adapters";
@@ -17,10 +18,6 @@ async function renderTrends(records, initialUrl = "/trends") {
   return app;
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 function getButtonLabels(name) {
   return screen.getAllByRole("button", { name }).map((button) => button.props.accessibilityLabel);
 }
@@ -29,7 +26,7 @@ describe("states", () => {
   test("an empty journal offers to add a manicure", async () => {
     const app = await renderTrends([]);
     await screen.findByRole("heading", { name: "No trends yet" });
-    await pressButton("Add a manicure");
+    await pressControl("Add a manicure");
     expect(app.getPathname()).toBe("/editor");
   });
 
@@ -62,7 +59,7 @@ describe("states", () => {
     await renderApp({ adapters, initialUrl: "/trends" });
     await screen.findByRole("button", { name: "Retry" });
     readSpy.mockRestore();
-    await pressButton("Retry");
+    await pressControl("Retry");
     expect(await screen.findByRole("group", { name: "1 Manicure" })).toBeOnTheScreen();
   });
 
@@ -135,7 +132,7 @@ describe("top 3", () => {
 
   test("a photo opens its record", async () => {
     const app = await renderTrends(RATED_RECORDS);
-    await pressButton(/^Number 1/);
+    await pressControl(/^Number 1/);
     expect(app.getPathname()).toBe("/record/older");
   });
 });
@@ -146,7 +143,7 @@ describe("salons", () => {
       { date: "2025-03-01", salonName: "Iris", wearRating: 4 },
       { date: "2025-03-02", salonName: "Lune" },
     ]);
-    await pressButton(name);
+    await pressControl(name);
     await screen.findByRole("heading", { name: "Iris" });
     await advanceTimers();
     expect(getButtonLabels(/^March \d, 2025/)).toEqual(["March 1, 2025, Iris, 4 stars"]);
@@ -155,7 +152,7 @@ describe("salons", () => {
   test("Show more lists every rated salon", async () => {
     await renderTrends(["A", "B", "C", "D", "E"].map((salonName) => ({ salonName, wearRating: 4 })));
     expect(getButtonLabels(/wear 4.0/)).toHaveLength(4);
-    await pressButton("Show more, Salons by wear rating");
+    await pressControl("Show more, Salons by wear rating");
     expect(getButtonLabels(/wear 4.0/)).toHaveLength(5);
   });
 
@@ -187,20 +184,20 @@ describe("spending", () => {
   test("a tap on a bar shows its amount", async () => {
     await renderTrends(PRICED_RECORDS);
     expect(screen.queryByText("$45.50")).toBeNull();
-    await pressButton("April 2024, $45.50");
+    await pressControl("April 2024, $45.50");
     expect(screen.getByText("$45.50")).toBeOnTheScreen();
   });
 
   test("Next month selects the bar after the selected one", async () => {
     await renderTrends(PRICED_RECORDS);
-    await pressButton("April 2024, $45.50");
-    await pressButton("Next month");
+    await pressControl("April 2024, $45.50");
+    await pressControl("Next month");
     expect(screen.getByRole("button", { name: "May 2024, $0" })).toBeSelected();
   });
 
   test("Previous month is disabled at the first bar", async () => {
     await renderTrends(PRICED_RECORDS);
-    await pressButton("April 2024, $45.50");
+    await pressControl("April 2024, $45.50");
     expect(screen.getByRole("button", { name: "Previous month" })).toBeDisabled();
   });
 

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 import { buildIdea, buildPhoto, buildPickedImage, buildRecord } from "@/test/support/builders";
+import { enterText, pressControl } from "@/test/support/controls";
 import { failNextWrite, readRecords } from "@/test/support/drafts";
-import { addLibraryPhotos, enterText, pressControl } from "@/test/support/editor-screen";
+import { addLibraryPhotos } from "@/test/support/editor-screen";
 import { readIdeas, readIdeaTitles, seedDoneIdea } from "@/test/support/ideas";
 import { advanceTimers, renderApp } from "@/test/support/render-app";
 import { renderWishlist } from "@/test/support/wishlist-screen";

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
 import type { PickedImage } from "@/adapters/photo-picker";
 import type { ManicureRecord } from "@/domain/record";
 import { buildPickedImage, buildRecord } from "@/test/support/builders";
+import { pressControl } from "@/test/support/controls";
 import { readRecords } from "@/test/support/drafts";
 import { advanceTimers, type RenderedApp, renderApp } from "@/test/support/render-app";
 import { seedRecords } from "@/test/support/seed";
@@ -19,17 +19,6 @@ export async function renderEditor(records: ManicureRecord[] = [], query = ""): 
 /** Opens the Record Editor on a stored record that has the id "record" and `fields`. */
 export function renderEdit(fields: Partial<ManicureRecord> = {}): Promise<RenderedApp> {
   return renderEditor([buildRecord({ id: "record", ...fields })], "?recordId=record");
-}
-
-/** Presses the control, and renders the result of the work that it starts. */
-export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTimers();
-}
-
-export async function enterText(label: string, text: string): Promise<void> {
-  await fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTimers();
 }
 
 export async function addLibraryPhotos(
