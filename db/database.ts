@@ -45,5 +45,7 @@ async function initializeConnection(connection: SqlConnection): Promise<void> {
   // Read first: changing the journal mode writes to the file, and a newer database must stay untouched.
   const schemaVersion = await readSchemaVersion(connection);
   await connection.executeScript("PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;");
+  // An upper bound in KiB, filled on demand. The default of 2 MB is smaller than the indexes of a large journal.
+  await connection.executeScript("PRAGMA cache_size = -65536;");
   await applyMigrations(connection, schemaVersion);
 }

@@ -21,8 +21,8 @@ export interface PreviewAdapters extends Adapters {
 
 async function openPreviewConnection(): Promise<SqlConnection> {
   const connection = await openSqliteConnection();
-  // A browser pays about 2 ms per page access, whatever the page size. A 128 MB cache holds the large dataset.
-  await connection.executeScript("PRAGMA page_size = 65536; PRAGMA cache_size = -131072; PRAGMA temp_store = MEMORY;");
+  // A browser pays about 2 ms per page access, whatever the page size.
+  await connection.executeScript("PRAGMA page_size = 65536; PRAGMA temp_store = MEMORY;");
   return connection;
 }
 
