@@ -1,6 +1,7 @@
 import { getFractionDigitCount, getMinorUnitsPerMajorUnit, isKnownCurrency } from "@/domain/currency";
 import { UserError } from "@/domain/errors";
 import { LIMITS } from "@/domain/limits";
+import { formatNumber } from "@/domain/text";
 
 export interface PriceFormat {
   currency: string;
@@ -70,7 +71,7 @@ export function parsePrice(text: string, format: PriceFormat): number | null {
   const scale = getMinorUnitsPerMajorUnit(format.currency);
   const minorUnits = Number(integerText.replace(/\D/g, "")) * scale + parseFraction(fractionText, format.currency);
   if (minorUnits > LIMITS.priceMajorUnits * scale) {
-    throw new UserError(`A price can be at most ${LIMITS.priceMajorUnits.toLocaleString("en-US")}.`);
+    throw new UserError(`A price can be at most ${formatNumber(LIMITS.priceMajorUnits)}.`);
   }
   return minorUnits;
 }

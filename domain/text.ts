@@ -63,9 +63,13 @@ export function truncateGraphemes(text: string, maxGraphemeCount: number): strin
 }
 
 /** `toLocaleString` creates a native formatter on each call, and every card and star has a count in its label. */
-const COUNT_FORMAT = new Intl.NumberFormat("en-US");
+const NUMBER_FORMAT = new Intl.NumberFormat("en-US");
+
+export function formatNumber(value: number): string {
+  return NUMBER_FORMAT.format(value);
+}
 
 /** Formats an English count, such as "1 photo" or "2,000 photos". Hermes has no `Intl.PluralRules`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }

@@ -7,7 +7,7 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Text } from "@/components/ui/text";
 import type { BackupProgress } from "@/domain/backup-format";
-import { formatCount } from "@/domain/text";
+import { formatCount, formatNumber } from "@/domain/text";
 import type { BackupOperation } from "@/hooks/use-backup";
 import { useStopGuard } from "@/hooks/use-stop-guard";
 
@@ -48,9 +48,7 @@ export function BackupProgressView({
   const { step, completedCount, totalCount } = progress;
   const [start, end] = STEP_RANGES[step];
   const stepText =
-    step === "photos"
-      ? `${(completedCount + 1).toLocaleString("en-US")} of ${formatCount(totalCount, "photo")}`
-      : texts[step];
+    step === "photos" ? `${formatNumber(completedCount + 1)} of ${formatCount(totalCount, "photo")}` : texts[step];
 
   useStopGuard({ title: texts.stopTitle, message: texts.stopMessage, cancelLabel: "Keep going" }, onCancel);
 

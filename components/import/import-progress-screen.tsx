@@ -8,7 +8,7 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { formatCount } from "@/domain/text";
+import { formatCount, formatNumber } from "@/domain/text";
 import { useStopGuard } from "@/hooks/use-stop-guard";
 import type { ImportProgress } from "@/services/import-photos";
 
@@ -48,7 +48,7 @@ export function ImportProgressScreen({ progress, onCancel }: ImportProgressScree
         </Text>
         <Text variant="callout" color="muted" className="text-center tabular-nums">
           {progress
-            ? `${(progress.index + 1).toLocaleString("en-US")} of ${formatCount(progress.totalCount, "photo")}`
+            ? `${formatNumber(progress.index + 1)} of ${formatCount(progress.totalCount, "photo")}`
             : "Getting ready"}
         </Text>
         <View className="w-full px-6">

@@ -8,6 +8,7 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { countNames, type NameTable } from "@/db/names";
+import { formatNumber } from "@/domain/text";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { updateSettings, useSettings } from "@/hooks/use-settings";
 import { showErrorToast, showToast } from "@/store/toast";
@@ -55,9 +56,13 @@ function NamesRow({ table }: { table: NameTable }): ReactNode {
   return (
     <ListRow
       title={title}
-      value={nameCount === 0 ? "None yet" : nameCount?.toLocaleString("en-US")}
+      value={nameCount === undefined ? undefined : formatNameCount(nameCount)}
       leading={<RowIcon name={icon} />}
       onPress={() => router.navigate(`/settings/${table}`)}
     />
   );
+}
+
+function formatNameCount(nameCount: number): string {
+  return nameCount === 0 ? "None yet" : formatNumber(nameCount);
 }

@@ -4,6 +4,7 @@ import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Stars } from "@/components/ui/stars";
 import { Text } from "@/components/ui/text";
+import { formatNumber } from "@/domain/text";
 import { formatMeanRating, formatRatedCount, type WearStatistics } from "@/domain/wear-statistics";
 
 const TILE_CLASSES = "rounded-2xl border-continuous bg-card py-2.5 pr-2 pl-3.5";
@@ -74,7 +75,7 @@ interface CountTileProps extends Pick<StatTileProps, "onPress"> {
 
 export function CountTile({ count, singular, plural, onPress }: CountTileProps): ReactNode {
   const label = count === 1 ? singular : (plural ?? `${singular}s`);
-  return <StatTile value={count.toLocaleString("en-US")} label={label} onPress={onPress} />;
+  return <StatTile value={formatNumber(count)} label={label} onPress={onPress} />;
 }
 
 /** A tile for the mean wear rating and the number of ratings behind it. */
