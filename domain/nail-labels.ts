@@ -10,7 +10,7 @@ import {
   type NailEntry,
   type NailPosition,
 } from "@/domain/nail";
-import { getNameKey, trimText } from "@/domain/text";
+import { formatList, getNameKey, trimText } from "@/domain/text";
 
 const FINGER_NAMES: Record<Finger, { singular: string; plural: string }> = {
   thumb: { singular: "thumb", plural: "thumbs" },
@@ -41,8 +41,7 @@ function joinPositionNames(positions: readonly NailPosition[]): string {
     const { singular, plural } = FINGER_NAMES[finger];
     return hands.length === HANDS.length ? plural : hands.map((hand) => `${hand} ${singular}`);
   });
-  const names = fullHand === undefined ? fingerNames : [`${fullHand} hand`, ...fingerNames];
-  return [names.slice(0, -1).join(", "), names.at(-1)].filter(Boolean).join(" and ");
+  return formatList([fullHand !== undefined && `${fullHand} hand`, ...fingerNames]);
 }
 
 function includesPosition(positions: readonly NailPosition[], position: NailPosition): boolean {

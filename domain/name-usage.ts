@@ -1,6 +1,6 @@
 import cloneDeepWith from "lodash-es/cloneDeepWith";
 import uniqBy from "lodash-es/uniqBy";
-import { formatCount, getNameKey } from "@/domain/text";
+import { formatCount, formatList, getNameKey } from "@/domain/text";
 
 /** A salon or a tag, with the number of records and ideas that use it. An idea has no salon. */
 export interface NameUsage {
@@ -18,7 +18,7 @@ export function formatUsage({ recordCount, ideaCount }: NameUsage): string | nul
     recordCount > 0 && formatCount(recordCount, "manicure"),
     ideaCount > 0 && formatCount(ideaCount, "idea"),
   ];
-  return counts.filter(Boolean).join(" and ") || null;
+  return formatList(counts) || null;
 }
 
 /** Returns a copy of `draft` in which every `field`, at any depth, has `newName` for `oldName`. Null removes the name. */

@@ -73,3 +73,9 @@ export function formatNumber(value: number): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Formats an English list, such as "a, b and c", omitting each false entry. Hermes has no `Intl.ListFormat`. */
+export function formatList(entries: readonly (string | false)[]): string {
+  const phrases = entries.filter((entry) => entry !== false);
+  return phrases.length > 1 ? `${phrases.slice(0, -1).join(", ")} and ${phrases.at(-1)}` : phrases.join("");
+}

@@ -1,12 +1,11 @@
 import type { BackupCounts } from "@/domain/backup-format";
-import { formatCount } from "@/domain/text";
+import { formatCount, formatList } from "@/domain/text";
 
 /** Lists the nonzero counts, such as "24 manicures, 1 idea and 58 photos". Returns "" when all are zero. */
 export function formatBackupCounts({ recordCount, ideaCount, photoCount }: BackupCounts): string {
-  const phrases = [
+  return formatList([
     recordCount > 0 && formatCount(recordCount, "manicure"),
     ideaCount > 0 && formatCount(ideaCount, "idea"),
     photoCount > 0 && formatCount(photoCount, "photo"),
-  ].filter((phrase) => phrase !== false);
-  return phrases.length > 1 ? `${phrases.slice(0, -1).join(", ")} and ${phrases.at(-1)}` : phrases.join("");
+  ]);
 }
