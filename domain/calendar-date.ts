@@ -53,3 +53,8 @@ export function formatDisplayDate(date: string, style: keyof typeof DISPLAY_PATT
 export function formatInstantAsDate(instant: string, style: keyof typeof DISPLAY_PATTERNS): string {
   return format(new Date(instant), DISPLAY_PATTERNS[style]);
 }
+
+/** `month` has the format `YYYY-MM`. */
+export function formatMonth(month: string, style: "month" | "monthAndYear"): string {
+  return formatDisplayDate(`${month}-01`, style);
+}

@@ -1,6 +1,6 @@
 import groupBy from "lodash-es/groupBy";
 import unionBy from "lodash-es/unionBy";
-import { formatCalendarDate, formatDisplayDate } from "@/domain/calendar-date";
+import { formatCalendarDate, formatMonth } from "@/domain/calendar-date";
 
 /** A photo in the device's library. */
 export interface LibraryAsset {
@@ -51,7 +51,7 @@ export function getAssetMonth({ creationTime }: LibraryAsset): string {
 }
 
 export function formatMonthLabel(month: string): string {
-  return month === UNDATED_MONTH ? "No date" : formatDisplayDate(`${month}-01`, "monthAndYear");
+  return month === UNDATED_MONTH ? "No date" : formatMonth(month, "monthAndYear");
 }
 
 /** Returns `sections` with `assets` added. A section that gains no asset keeps its identity. */

@@ -1,5 +1,5 @@
 import { subMonths } from "date-fns/subMonths";
-import { formatCalendarDate, formatDisplayDate, parseCalendarDate } from "@/domain/calendar-date";
+import { formatCalendarDate, parseCalendarDate } from "@/domain/calendar-date";
 import { getMinorUnitsPerMajorUnit } from "@/domain/currency";
 import type { WearStatistics } from "@/domain/wear-statistics";
 
@@ -40,10 +40,6 @@ export function listTrendMonths(currentDate: string): string[] {
   return Array.from({ length: TREND_MONTH_COUNT }, (_, index) =>
     formatCalendarDate(subMonths(parseCalendarDate(currentDate), TREND_MONTH_COUNT - 1 - index)).slice(0, 7),
   );
-}
-
-export function formatMonth(month: string, style: "month" | "monthAndYear"): string {
-  return formatDisplayDate(`${month}-01`, style);
 }
 
 /** Returns the mean over the months since the first price, in minor units, rounded to a whole major unit. */

@@ -7,9 +7,10 @@ import { getMonthColumn, MonthAxis } from "@/components/trends/month-axis";
 import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
 import { useThemeColor } from "@/components/ui/theme";
+import { formatMonth } from "@/domain/calendar-date";
 import { getColorFamily } from "@/domain/color-family";
 import { formatCount } from "@/domain/text";
-import { formatMonth, type MonthColors } from "@/domain/trends";
+import type { MonthColors } from "@/domain/trends";
 
 export function ColorStripCard({ monthColors }: { monthColors: readonly MonthColors[] }): ReactNode {
   const hasColors = monthColors.some(({ hexes }) => hexes.length > 0);

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Text } from "@/components/ui/text";
-import { formatMonth, TREND_MONTH_COUNT } from "@/domain/trends";
+import { formatMonth } from "@/domain/calendar-date";
+import { TREND_MONTH_COUNT } from "@/domain/trends";
 
 const COLUMN_GAP = 5;
 /** The window width, in points at the default text size, from which twelve three-letter labels fit. */

@@ -8,7 +8,8 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useThemeColor } from "@/components/ui/theme";
-import { formatMonth, type MonthSpending } from "@/domain/trends";
+import { formatMonth } from "@/domain/calendar-date";
+import type { MonthSpending } from "@/domain/trends";
 
 const MIN_BAR_HEIGHT = 3;
 const BAR_RADIUS = 6;
