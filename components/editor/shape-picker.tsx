@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 import { Card } from "@/components/ui/card";
 import { playHaptic } from "@/components/ui/haptics";
 import { NailSwatch } from "@/components/ui/nail-swatch";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { mergeClassNames, useThemeColor } from "@/components/ui/theme";
+import { mergeClassNames, useScaledWidth, useThemeColor } from "@/components/ui/theme";
 import { NAIL_SHAPE_LABELS, NAIL_SHAPES, type NailShape } from "@/domain/nail";
 
 /** The window widths, at the default text size, that seven and four labeled choices need. */
@@ -27,7 +26,7 @@ function getCellClassName(scaledWidth: number): string {
 export function ShapePicker({ value, onPress }: ShapePickerProps): ReactNode {
   const selectedColor = useThemeColor("primary");
   const unselectedColor = useThemeColor("border");
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWidth();
   return (
     <Card role="radiogroup" aria-label="Shape" className="flex-row flex-wrap p-1.5">
       {NAIL_SHAPES.map((shape) => {
@@ -44,7 +43,7 @@ export function ShapePicker({ value, onPress }: ShapePickerProps): ReactNode {
             }}
             className={mergeClassNames(
               "items-center gap-1.5 rounded-xl border-continuous py-2",
-              getCellClassName(width / fontScale),
+              getCellClassName(scaledWidth),
               isSelected && "bg-primary-tint",
             )}
           >

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, useWindowDimensions, View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { PhotoImage } from "@/components/ui/photo-image";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
-import { useThemeColor } from "@/components/ui/theme";
+import { useScaledWidth, useThemeColor } from "@/components/ui/theme";
 import { type Photo, PHOTO_ROLE_LABELS } from "@/domain/photo";
 
 const TILE_CLASSES = "aspect-5/6 overflow-hidden rounded-2xl border-continuous";
@@ -20,7 +20,7 @@ interface PhotoTileProps {
 }
 
 export function PhotoTile({ photo, positionLabel, showsRole, onPress }: PhotoTileProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWidth();
   const roleLabel = PHOTO_ROLE_LABELS[photo.role];
   return (
     <Pressable
@@ -44,9 +44,7 @@ export function PhotoTile({ photo, positionLabel, showsRole, onPress }: PhotoTil
               {roleLabel}
             </Text>
           )}
-          {showsRole && width / fontScale >= CHEVRON_MIN_WIDTH && (
-            <Icon name="chevron-down" size={14} color="on-scrim" />
-          )}
+          {showsRole && scaledWidth >= CHEVRON_MIN_WIDTH && <Icon name="chevron-down" size={14} color="on-scrim" />}
           {!showsRole && <Icon name="more" size={18} color="on-scrim" />}
         </View>
       </View>

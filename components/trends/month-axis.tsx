@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Text } from "@/components/ui/text";
+import { useScaledWidth } from "@/components/ui/theme";
 import { formatMonth } from "@/domain/calendar-date";
 import { TREND_MONTH_COUNT } from "@/domain/trends";
 
@@ -22,8 +23,8 @@ interface MonthAxisProps {
 
 /** The labels below a 12-month chart. Screen readers get the month from each column. */
 export function MonthAxis({ months, selectedMonth }: MonthAxisProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const letterCount = width / fontScale < MIN_FULL_LABEL_WIDTH ? 1 : 3;
+  const scaledWidth = useScaledWidth();
+  const letterCount = scaledWidth < MIN_FULL_LABEL_WIDTH ? 1 : 3;
   return (
     <View aria-hidden className="flex-row pt-1.5">
       {months.map(({ month }) => (

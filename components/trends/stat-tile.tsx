@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Stars } from "@/components/ui/stars";
 import { Text } from "@/components/ui/text";
+import { useScaledWidth } from "@/components/ui/theme";
 import { formatNumber } from "@/domain/text";
 import { formatMeanRating, formatRatedCount, type WearStatistics } from "@/domain/wear-statistics";
 
@@ -14,11 +15,11 @@ const BASE_VALUE_LENGTH = 4;
 const MIN_WIDTHS = { regular: 360, compact: 310 };
 
 function useTileLayout(): "regular" | "compact" | "stacked" {
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale < MIN_WIDTHS.compact) {
+  const scaledWidth = useScaledWidth();
+  if (scaledWidth < MIN_WIDTHS.compact) {
     return "stacked";
   }
-  return width / fontScale < MIN_WIDTHS.regular ? "compact" : "regular";
+  return scaledWidth < MIN_WIDTHS.regular ? "compact" : "regular";
 }
 
 interface StatTileProps {

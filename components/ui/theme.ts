@@ -45,8 +45,13 @@ export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 }
 
+/** Returns the window's width divided by the font scale: the width that fits as much text at the default text size. */
+export function useScaledWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale;
+}
+
 /** Returns true when a line holds little text, because the screen is narrow or the text is enlarged. */
 export function useIsCompact(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return useScaledWidth() < MIN_REGULAR_WIDTH;
 }
