@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { RecordCover } from "@/components/journal/record-cover";
+import { openRecord } from "@/components/record/open-record";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Stars } from "@/components/ui/stars";
@@ -29,7 +30,7 @@ export function RecordCard({ record, hasRateBadge = false, dateStyle = "short" }
     <View>
       <Pressable
         aria-label={labelParts.filter(Boolean).join(", ")}
-        onPress={() => router.navigate({ pathname: "/record/[id]", params: { id } })}
+        onPress={() => openRecord(id)}
         className="overflow-hidden rounded-2xl border-continuous bg-card"
       >
         <RecordCover record={record} className="aspect-square w-full" />

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { RecordCover } from "@/components/journal/record-cover";
+import { openRecord } from "@/components/record/open-record";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Pressable } from "@/components/ui/pressable";
@@ -37,7 +38,7 @@ export function WearingNowCard({ record, nextVisitDate }: WearingNowCardProps): 
     <Card className="flex-row items-center pr-3">
       <Pressable
         aria-label={`Wearing now, ${title}, ${subtitle}`}
-        onPress={() => router.navigate({ pathname: "/record/[id]", params: { id: record.id } })}
+        onPress={() => openRecord(record.id)}
         className="flex-1 flex-row items-center gap-3 p-2.5"
       >
         {!isLargeText && <RecordCover record={record} className="size-16 rounded-xl" />}

@@ -1,9 +1,10 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { RecordCover } from "@/components/journal/record-cover";
+import { openRecord } from "@/components/record/open-record";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
+import { openIdeaEditor } from "@/components/wishlist/open-idea-editor";
 import type { RecordDetail } from "@/db/record-detail";
 import { formatDisplayDate } from "@/domain/calendar-date";
 
@@ -20,7 +21,7 @@ export function RecordOrigin({ sourceRecord, idea }: Omit<RecordDetail, "record"
             title="Worn again from"
             subtitle={formatDisplayDate(sourceRecord.date, "long")}
             leading={<RecordCover record={sourceRecord} className="size-11 rounded-xl" />}
-            onPress={() => router.navigate({ pathname: "/record/[id]", params: { id: sourceRecord.id } })}
+            onPress={() => openRecord(sourceRecord.id)}
           />
         )}
         {idea && (
@@ -28,7 +29,7 @@ export function RecordOrigin({ sourceRecord, idea }: Omit<RecordDetail, "record"
             title="From your wishlist"
             subtitle={idea.title}
             icon="sparkles"
-            onPress={() => router.navigate({ pathname: "/idea-editor", params: { ideaId: idea.id } })}
+            onPress={() => openIdeaEditor(idea.id)}
           />
         )}
       </ListGroup>

@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { RecordCover } from "@/components/journal/record-cover";
+import { openRecord } from "@/components/record/open-record";
 import { CardHint } from "@/components/trends/card-hint";
 import { Card } from "@/components/ui/card";
 import { Pressable } from "@/components/ui/pressable";
@@ -61,7 +61,7 @@ function RankedRecord({ rank, record, rating }: TopRecord & { rank: number }): R
   return (
     <Pressable
       aria-label={`Number ${rank}, ${formatDisplayDate(record.date, "long")}, ${formatCount(rating, "star")}`}
-      onPress={() => router.navigate({ pathname: "/record/[id]", params: { id: record.id } })}
+      onPress={() => openRecord(record.id)}
       className="items-center gap-1.5"
     >
       <RecordCover record={record} className="aspect-square w-full rounded-xl border-continuous" />

@@ -1,8 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { RecordCover } from "@/components/journal/record-cover";
+import { openRecord } from "@/components/record/open-record";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { StackHeader } from "@/components/ui/headers";
@@ -65,7 +65,7 @@ function DoneIdeaRow({ idea, record }: DoneIdea): ReactNode {
             !isLargeText && <RecordCover record={record} className="my-0.5 size-14 rounded-xl border-continuous" />
           }
           trailing={null}
-          onPress={() => router.navigate({ pathname: "/record/[id]", params: { id: record.id } })}
+          onPress={() => openRecord(record.id)}
         />
       </View>
       <IconButton
