@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { CurrencySheet } from "@/components/fields/currency-sheet";
-import { Footnote } from "@/components/settings/footnote";
 import { NAME_LABELS } from "@/components/settings/name-labels";
 import { RowIcon } from "@/components/settings/row-icon";
+import { Footnote } from "@/components/ui/footnote";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";

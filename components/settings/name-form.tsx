@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { Footnote } from "@/components/settings/footnote";
 import { NAME_LABELS } from "@/components/settings/name-labels";
 import type { NameActions } from "@/components/settings/use-name-actions";
 import { Button } from "@/components/ui/button";
+import { Footnote } from "@/components/ui/footnote";
 import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
+import { Footnote } from "@/components/ui/footnote";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
-import { Text } from "@/components/ui/text";
 import { hasIdeaChanges, type IdeaDraft } from "@/domain/idea-draft";
 
 interface IdeaActionsProps {
@@ -26,11 +26,7 @@ export function IdeaActions({ draft, isDone, onMarkDone, onShowAtSalon, onFindBy
         {!draft.isNew && <ListRow title="Show at salon" icon="expand" onPress={onShowAtSalon} />}
         {hasPhotos && <ListRow title="Find by color" icon="eyedropper" onPress={onFindByColor} />}
       </ListGroup>
-      {hasIdeaChanges(draft) && (
-        <Text variant="footnote" color="muted" className="px-1 pt-2">
-          Your changes are saved first.
-        </Text>
-      )}
+      {hasIdeaChanges(draft) && <Footnote>Your changes are saved first.</Footnote>}
     </Section>
   );
 }
