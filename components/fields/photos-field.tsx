@@ -2,16 +2,14 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { formatPhotoPosition, type PhotoListProps, PhotoMenu } from "@/components/fields/photo-menu";
 import { PendingPhotoTile, PhotoTile } from "@/components/fields/photo-tile";
-import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { FieldError } from "@/components/ui/field-error";
 import { Icon } from "@/components/ui/icon";
+import { OpenSettingsButton } from "@/components/ui/open-settings-button";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { mergeClassNames, useIsLargeText } from "@/components/ui/theme";
-import { useAdapters } from "@/hooks/use-adapters";
 import type { PhotoIntake } from "@/hooks/use-photo-intake";
-import { showErrorToast } from "@/store/toast";
 
 const SOURCES = [
   { source: "camera", label: "Camera", icon: "camera" },
@@ -87,18 +85,12 @@ export function PhotosField({ intake, error, ...listProps }: PhotosFieldProps): 
 }
 
 function CameraDeniedNotice(): ReactNode {
-  const { openSettings } = useAdapters();
   return (
     <Card className="mt-2 gap-3 p-4">
       <Text role="alert" aria-live="polite" variant="subhead">
         Camera access is off. Turn it on in Settings, or choose a photo from your library.
       </Text>
-      <Button
-        label="Open Settings"
-        variant="secondary"
-        size="small"
-        onPress={() => void openSettings().catch((error: unknown) => showErrorToast(error, "Settings didn’t open."))}
-      />
+      <OpenSettingsButton variant="secondary" size="small" />
     </Card>
   );
 }

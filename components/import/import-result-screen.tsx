@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
-import { OpenSettingsButton } from "@/components/import/open-settings-button";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -10,6 +9,7 @@ import type { IconName } from "@/components/ui/icon-names";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { closeScreen } from "@/components/ui/navigation";
+import { OpenSettingsButton } from "@/components/ui/open-settings-button";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { formatInstantAsDate } from "@/domain/calendar-date";
 import { LowDiskSpaceError } from "@/domain/errors";

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import type { LibraryPermission } from "@/adapters/photo-library";
-import { OpenSettingsButton } from "@/components/import/open-settings-button";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ModalHeader } from "@/components/ui/headers";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { closeScreen } from "@/components/ui/navigation";
+import { OpenSettingsButton } from "@/components/ui/open-settings-button";
 import { QueryContent } from "@/components/ui/query-content";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SkeletonGroup } from "@/components/ui/skeleton";

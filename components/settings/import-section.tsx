@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { OpenSettingsButton } from "@/components/import/open-settings-button";
 import { ReminderDelayPicker } from "@/components/settings/reminder-delay-picker";
 import { RowIcon } from "@/components/settings/row-icon";
 import { Footnote } from "@/components/ui/footnote";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
+import { OpenSettingsButton } from "@/components/ui/open-settings-button";
 import { Section } from "@/components/ui/section";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
