@@ -1,7 +1,4 @@
-export interface ImageSize {
-  width: number;
-  height: number;
-}
+import type { Size } from "@/domain/viewport";
 
 export interface EncodeOptions {
   /** Maximum length of the longer edge, in pixels. A smaller image is not upscaled. */
@@ -17,7 +14,7 @@ export interface PhotoStorage {
   /** Returns null when the system does not report free space. */
   getAvailableBytes(): number | null;
   /** Decodes `sourceUri` and stores it as an upright JPEG without EXIF data. Rejects when it cannot be decoded. */
-  encodeImage(sourceUri: string, fileName: string, options: EncodeOptions): Promise<ImageSize>;
+  encodeImage(sourceUri: string, fileName: string, options: EncodeOptions): Promise<Size>;
   hasFile(fileName: string): boolean;
   readFile(fileName: string): Promise<Uint8Array>;
   writeFile(fileName: string, bytes: Uint8Array): Promise<void>;

@@ -1,3 +1,5 @@
+import clamp from "lodash-es/clamp";
+
 /** One primary of a matrix-based RGB profile (ICC.1:2022, annex F.3). */
 interface Channel {
   /** The linear intensity, from 0 to 1, of each 8-bit value. */
@@ -41,7 +43,7 @@ export function parseIccProfile(bytes: Uint8Array): IccProfile | null {
 
 function readChannel(view: DataView, prefix: "r" | "g" | "b"): Channel {
   const toneCurve = readToneCurve(view, findTagOffset(view, `${prefix}TRC`));
-  const intensities = Array.from({ length: 256 }, (_, value) => Math.min(Math.max(toneCurve(value / 255), 0), 1));
+  const intensities = Array.from({ length: 256 }, (_, value) => clamp(toneCurve(value / 255), 0, 1));
   if (intensities.some(Number.isNaN) || toneCurve(1) <= toneCurve(0)) {
     throw new Error(`${prefix}TRC is not an increasing curve`);
   }

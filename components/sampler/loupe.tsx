@@ -5,7 +5,7 @@ import { ZoomedPhoto } from "@/components/photos/zoomed-photo";
 import { PATCH_SIZE } from "@/domain/color-sample";
 import { getLoupeCenter, isMarkerVisible, LOUPE_RADIUS } from "@/domain/loupe";
 import type { Photo } from "@/domain/photo";
-import { type ImageLayout, type Point, toViewportPoint, type ZoomTransform } from "@/domain/viewport";
+import { clampNumber, type ImageLayout, type Point, toViewportPoint, type ZoomTransform } from "@/domain/viewport";
 
 const MAGNIFICATION = 3;
 const MARKER_RADIUS = 12;
@@ -44,10 +44,7 @@ export function Loupe({ photo, layout, transform, imagePoint, hex }: LoupeProps)
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
   const reticleStyle = useAnimatedStyle(() => {
-    const size = Math.min(
-      Math.max(patchSize * transform.get().scale * MAGNIFICATION, MIN_RETICLE_SIZE),
-      MAX_RETICLE_SIZE,
-    );
+    const size = clampNumber(patchSize * transform.get().scale * MAGNIFICATION, MIN_RETICLE_SIZE, MAX_RETICLE_SIZE);
     return { width: size, height: size };
   });
 

@@ -1,18 +1,14 @@
 import { Canvas } from "@shopify/react-native-skia";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-
-export interface ChartSize {
-  width: number;
-  height: number;
-}
+import type { Size } from "@/domain/viewport";
 
 /**
  * A decorative Skia canvas that fills its parent and lets touches through. Each canvas owns a GPU surface, so a chart
  * draws all of its bars on one. `children` run in Skia's own React tree, where no context (such as the theme) exists.
  */
-export function ChartCanvas({ children }: { children: (size: ChartSize) => ReactNode }): ReactNode {
-  const [size, setSize] = useState<ChartSize | null>(null);
+export function ChartCanvas({ children }: { children: (size: Size) => ReactNode }): ReactNode {
+  const [size, setSize] = useState<Size | null>(null);
   return (
     <View
       aria-hidden

@@ -1,7 +1,8 @@
-import type { EncodeOptions, ImageSize } from "@/adapters/photo-storage";
+import type { EncodeOptions } from "@/adapters/photo-storage";
+import type { Size } from "@/domain/viewport";
 
 /** Returns `sourceUri` as an upright sRGB JPEG without metadata. Rejects a format that the browser cannot decode. */
-export async function encodeJpeg(sourceUri: string, options: EncodeOptions): Promise<{ blob: Blob; size: ImageSize }> {
+export async function encodeJpeg(sourceUri: string, options: EncodeOptions): Promise<{ blob: Blob; size: Size }> {
   const response = await fetch(sourceUri);
   const bitmap = await createImageBitmap(await response.blob());
   const scale = Math.min(1, options.maxEdge / Math.max(bitmap.width, bitmap.height));

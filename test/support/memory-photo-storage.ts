@@ -1,7 +1,8 @@
 import type { Adapters } from "@/adapters/adapters";
-import type { ImageSize, PhotoStorage } from "@/adapters/photo-storage";
+import type { PhotoStorage } from "@/adapters/photo-storage";
+import type { Size } from "@/domain/viewport";
 
-export interface SourceImage extends ImageSize {
+export interface SourceImage extends Size {
   /** Stored unchanged by `encodeImage`. Needed only by tests that decode the stored file. */
   bytes?: Uint8Array;
 }
