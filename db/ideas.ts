@@ -1,6 +1,6 @@
 import type { Transaction } from "@/adapters/database";
 import { buildPhotosSql, insertPhotoRows } from "@/db/photos";
-import { insertRows, selectJsonRows } from "@/db/rows";
+import { insertRows, selectColumn, selectJsonRows } from "@/db/rows";
 import { buildTagNamesSql, insertTagLinks } from "@/db/tag-links";
 import type { Idea } from "@/domain/idea";
 import type { IdeaMove } from "@/domain/wishlist";
@@ -65,11 +65,11 @@ export async function countDoneIdeas(transaction: Transaction): Promise<number> 
 
 /** Applies `move`, and renumbers `sort_index` of the open ideas with the target pin. Ignores a done idea. */
 export async function updateIdeaPosition(transaction: Transaction, { ideaId, pin, index }: IdeaMove): Promise<void> {
-  const rows = await transaction.execute<{ id: string }>(
+  const ideaIds = await selectColumn<string>(
+    transaction,
     `SELECT id FROM ideas WHERE status = 'open' AND pin = ? AND id <> ? ORDER BY ${IDEA_ORDER_SQL}`,
     [pin, ideaId],
   );
-  const ideaIds = rows.map((row) => row.id);
   ideaIds.splice(index, 0, ideaId);
   await transaction.execute(
     `UPDATE ideas SET pin = ?, sort_index = positions.key FROM json_each(?) AS positions

@@ -1,5 +1,5 @@
 import type { Transaction } from "@/adapters/database";
-import { insertRows, JSON_LIST_SQL, selectJsonRows } from "@/db/rows";
+import { insertRows, JSON_LIST_SQL, selectColumn, selectJsonRows } from "@/db/rows";
 import type { NameUsage } from "@/domain/name-usage";
 import { getNameKey } from "@/domain/text";
 
@@ -36,9 +36,8 @@ export async function resolveNames(
 }
 
 /** Returns every name in `table`, in alphabetical order. */
-export async function listNames(transaction: Transaction, table: NameTable): Promise<string[]> {
-  const rows = await transaction.execute<{ name: string }>(`SELECT name FROM ${table} ORDER BY name_key`);
-  return rows.map((row) => row.name);
+export function listNames(transaction: Transaction, table: NameTable): Promise<string[]> {
+  return selectColumn(transaction, `SELECT name FROM ${table} ORDER BY name_key`);
 }
 
 /** Returns every row of `table` with its usage counts, in alphabetical order. */

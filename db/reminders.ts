@@ -1,6 +1,6 @@
 import type { Transaction } from "@/adapters/database";
 import { JOURNAL_ORDER_SQL } from "@/db/journal";
-import { JSON_LIST_SQL } from "@/db/rows";
+import { JSON_LIST_SQL, selectColumn } from "@/db/rows";
 
 const UNRATED_IMPORT_SQL = "imported = 1 AND wear_rating IS NULL";
 
@@ -34,16 +34,16 @@ export async function updateReminderTimes(
  * Returns the records for which `isRatingDue` holds: `firstRecordId` first, then those whose reminder fired last,
  * each group in Journal order.
  */
-export async function listDueRecordIds(
+export function listDueRecordIds(
   transaction: Transaction,
   currentTime: Date,
   firstRecordId: string | null,
 ): Promise<string[]> {
-  const rows = await transaction.execute<{ id: string }>(
+  return selectColumn(
+    transaction,
     `SELECT id FROM records
      WHERE ${UNRATED_IMPORT_SQL} AND (rating_reminder_at IS NULL OR rating_reminder_at <= ?)
      ORDER BY id IS ? DESC, rating_reminder_at DESC, ${JOURNAL_ORDER_SQL}`,
     [currentTime.toISOString(), firstRecordId],
   );
-  return rows.map((row) => row.id);
 }

@@ -35,6 +35,16 @@ export async function insertRows(
   );
 }
 
+/** Runs a query that has one column, and returns that column's value in each row. */
+export async function selectColumn<Value extends SqlValue>(
+  transaction: Transaction,
+  sql: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<Value[]> {
+  const rows = await transaction.execute<Record<string, Value>>(sql, parameters);
+  return rows.flatMap((row) => Object.values(row));
+}
+
 /** Runs a query whose only column, `json`, holds one JSON value per row, and parses the values. */
 export async function selectJsonRows<Value>(
   transaction: Transaction,
