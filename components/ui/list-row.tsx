@@ -8,7 +8,7 @@ import { useIsLargeText } from "@/components/ui/theme";
 
 const ROW_CLASSES = "min-h-12 flex-row items-center gap-3 px-4 py-2";
 
-interface ListRowProps extends Partial<Pick<PressableProps, "aria-label" | "aria-checked" | "role">> {
+interface ListRowProps extends Partial<Pick<PressableProps, "aria-checked" | "role">> {
   title: string;
   subtitle?: string;
   /** Muted text at the end of the row. It moves below the title at large text sizes. */
@@ -19,7 +19,7 @@ interface ListRowProps extends Partial<Pick<PressableProps, "aria-label" | "aria
   /** Replaces the chevron of a pressable row. Pass null for no accessory. */
   trailing?: ReactNode;
   color?: "foreground" | "primary" | "destructive";
-  titleWeight?: "medium" | "semibold";
+  titleWeight?: "semibold";
   onPress?: () => void;
 }
 

@@ -1,14 +1,16 @@
 import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { mergeClassNames } from "@/components/ui/theme";
 import { getThumbnailFileName } from "@/domain/photo";
 import { useAdapters } from "@/hooks/use-adapters";
 
-interface ImageFrameProps extends Pick<ViewProps, "className" | "style"> {
+interface ImageFrameProps {
   uri: string;
+  /** Must give the image a size. */
+  className?: string;
   contentFit?: "cover" | "contain";
   /** Omit when the control that contains the image has the label. */
   label?: string;
@@ -18,7 +20,7 @@ interface ImageFrameProps extends Pick<ViewProps, "className" | "style"> {
   allowDownscaling?: boolean;
 }
 
-/** An image with a placeholder for a failed load. `className` or `style` must give it a size. */
+/** An image with a placeholder for a failed load. */
 export function ImageFrame({
   uri,
   contentFit = "cover",
@@ -26,13 +28,11 @@ export function ImageFrame({
   failureText,
   allowDownscaling,
   className,
-  style,
 }: ImageFrameProps): ReactNode {
   // Keyed by URI, because a recycled list cell keeps its state.
   const [failedUri, setFailedUri] = useState<string | null>(null);
   return (
     <View
-      style={style}
       className={mergeClassNames(
         "items-center justify-center gap-1 overflow-hidden",
         contentFit === "cover" && "bg-fill",

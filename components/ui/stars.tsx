@@ -15,7 +15,7 @@ interface StarsProps {
   /** The number of stars to draw. */
   totalCount?: number;
   /** The width and height of one star. */
-  size?: number;
+  size: number;
   /** Outlines the empty stars, for the contrast that a control needs. */
   hasOutline?: boolean;
 }
@@ -24,7 +24,7 @@ interface StarsProps {
 export function Stars({
   filledCount,
   totalCount = RATING_VALUES.length,
-  size = 13,
+  size,
   hasOutline = false,
 }: StarsProps): ReactNode {
   const filledColor = useThemeColor("star");

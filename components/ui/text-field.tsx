@@ -5,15 +5,15 @@ import { SectionLabel } from "@/components/ui/section";
 import { TextInput, type TextInputProps } from "@/components/ui/text-input";
 import { mergeClassNames } from "@/components/ui/theme";
 
-interface TextFieldProps extends Omit<TextInputProps, "aria-label"> {
+interface TextFieldProps extends Omit<TextInputProps, "aria-label" | "className"> {
   label: string;
   error?: string;
 }
 
 /** An input on a card, with its label above and its error below. */
-export function TextField({ label, error, className, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactNode {
   return (
-    <View className={className}>
+    <View>
       <SectionLabel title={label} />
       <TextInput
         aria-label={label}

@@ -1,4 +1,4 @@
-import type { ComponentRef, ReactNode, Ref } from "react";
+import type { ReactNode } from "react";
 import { Platform, TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from "react-native";
 import { mergeClassNames, useThemeColor } from "@/components/ui/theme";
 
@@ -7,7 +7,6 @@ const HIGHLIGHT_ALPHA_HEX = "4D";
 
 export interface TextInputProps extends NativeTextInputProps {
   "aria-label": string;
-  ref?: Ref<ComponentRef<typeof NativeTextInput>>;
 }
 
 /** An input without a frame, in the body font. */
