@@ -11,7 +11,7 @@ const placements = fc
     fc.tuple(fc.record({ x: fc.nat(viewport.width), y: fc.nat(viewport.height) }), fc.constant(viewport)),
   );
 
-test("the loupe is directly above the marker where there is room", () => {
+test("the loupe is directly above the marker where it fits", () => {
   expect(getLoupeCenter({ x: 200, y: 300 }, VIEWPORT)).toEqual({ x: 200, y: 204 });
 });
 

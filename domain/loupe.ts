@@ -7,7 +7,7 @@ const LOUPE_DISTANCE = 96;
 const LOUPE_INSET = LOUPE_RADIUS + 8;
 const MARKER_TOUCH_RADIUS = 36;
 
-/** Returns a position above `marker`. Near the top edge, the loupe moves along an arc to the side with more room. */
+/** Returns a position above `marker`. Near the top edge, the loupe moves along an arc toward the horizontal center. */
 export function getLoupeCenter(marker: Point, viewport: Size): Point {
   "worklet";
   const y = Math.max(marker.y - LOUPE_DISTANCE, LOUPE_INSET);

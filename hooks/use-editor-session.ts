@@ -39,7 +39,7 @@ export function useEditorSession(options: EditorSessionOptions): EditorSession {
   const [status, setStatus] = useState<"editing" | "awaiting-photos" | "committing">("editing");
   const [saveErrorMessage, setSaveErrorMessage] = useState<string>();
   const hasStoredRow = useRef(isRestored);
-  // Set before the next render, because a write that is queued after the commit would bring the draft back.
+  // Set before the next render, because a write that is queued after the commit would recreate the draft row.
   const isRowFrozen = useRef(false);
 
   // A failed write is not reported here: the next change writes again, and Save reports its own failure.

@@ -1,7 +1,7 @@
 import type { Adapters } from "@/adapters/adapters";
 import { LowDiskSpaceError } from "@/domain/errors";
 
-/** Room for one encoded photo, its temporary file and the database's write-ahead log. */
+/** Disk space for one encoded photo, its temporary file and the database's write-ahead log. */
 const RESERVED_BYTES = 20 * 1024 * 1024;
 
 /** Throws `LowDiskSpaceError` unless `requiredBytes` fit in addition to a fixed reserve. */

@@ -1,6 +1,6 @@
 import { countAssets } from "@/domain/import-plan";
 import { type ImportJob, importPhotos, type ImportProgress } from "@/services/import-photos";
-import { ASSET_TIMEOUT_MILLISECONDS } from "@/services/store-asset";
+import { ASSET_TIMEOUT_MS } from "@/services/store-asset";
 import { readRecords } from "@/test/support/drafts";
 import { buildAsset, buildImportJob, seedLibrary } from "@/test/support/library";
 import { createTestAdapters, type TestAdapters } from "@/test/support/test-adapters";
@@ -128,16 +128,16 @@ test("low disk space stops the import and keeps the finished records", async () 
 
 test("a photo that times out fails, and the next one is imported", async () => {
   const assets = seedLibrary(adapters, ["2023-05-06T10:00", "2023-05-07T10:00"]);
-  delayNextEncoding(2 * ASSET_TIMEOUT_MILLISECONDS);
+  delayNextEncoding(2 * ASSET_TIMEOUT_MS);
 
   const result = runJob(buildImportJob(adapters, assets));
-  await jest.advanceTimersByTimeAsync(ASSET_TIMEOUT_MILLISECONDS);
+  await jest.advanceTimersByTimeAsync(ASSET_TIMEOUT_MS);
 
   expect(await result).toMatchObject({ importedCount: 1, failedGroups: [{ assets: [assets[0]] }] });
 });
 
 test("a photo that finishes after its timeout leaves no file and no record", async () => {
-  delayNextEncoding(2 * ASSET_TIMEOUT_MILLISECONDS);
+  delayNextEncoding(2 * ASSET_TIMEOUT_MS);
 
   void runJob(buildImportJob(adapters, seedLibrary(adapters, ["2023-05-06T10:00"])));
   await jest.runAllTimersAsync();
@@ -148,7 +148,7 @@ test("a photo that finishes after its timeout leaves no file and no record", asy
 });
 
 test("canceling does not wait for the photo in progress", async () => {
-  delayNextEncoding(ASSET_TIMEOUT_MILLISECONDS / 2);
+  delayNextEncoding(ASSET_TIMEOUT_MS / 2);
   const controller = new AbortController();
   const result = runJob(buildImportJob(adapters, seedLibrary(adapters, ["2023-05-06T10:00"])), {
     signal: controller.signal,
@@ -157,5 +157,5 @@ test("canceling does not wait for the photo in progress", async () => {
 
   controller.abort();
 
-  expect(await result).toMatchObject({ stopReason: "canceled", importedCount: 0, failedGroups: [] });
+  expect(await result).toMatchObject({ stopReason: "cancelled", importedCount: 0, failedGroups: [] });
 });

@@ -29,7 +29,7 @@ export interface ImportJob {
   failedGroups: ImportGroup[];
   /** The assets that no attempt has finished processing. */
   pendingGroups: ImportGroup[];
-  stopReason: "canceled" | "low-disk" | null;
+  stopReason: "cancelled" | "low-disk" | null;
 }
 
 export interface ImportProgress {
@@ -92,7 +92,7 @@ export async function importPhotos(
       }
     } catch (error) {
       if (signal.aborted || isLowDiskSpaceError(error)) {
-        job.stopReason = signal.aborted ? "canceled" : "low-disk";
+        job.stopReason = signal.aborted ? "cancelled" : "low-disk";
         job.pendingGroups = groups.slice(groupIndex);
         break;
       }

@@ -5,7 +5,7 @@ import { deletePhotoFiles } from "@/services/photo-cleanup";
 import { storePhoto } from "@/services/store-photo";
 
 /** An asset that is only in iCloud is downloaded without progress, timeout or cancellation. */
-export const ASSET_TIMEOUT_MILLISECONDS = 30_000;
+export const ASSET_TIMEOUT_MS = 30_000;
 
 /**
  * Stores `asset` as a photo. Rejects as `storePhoto` does, on timeout, and as soon as `signal` aborts.
@@ -18,7 +18,7 @@ export function storeAsset(
 ): Promise<Photo> {
   return new Promise((resolve, reject) => {
     let isAbandoned = false;
-    const timeoutId = setTimeout(abandonAsset, ASSET_TIMEOUT_MILLISECONDS);
+    const timeoutId = setTimeout(abandonAsset, ASSET_TIMEOUT_MS);
     signal.addEventListener("abort", abandonAsset);
 
     function removeListeners(): void {
@@ -29,7 +29,7 @@ export function storeAsset(
     function abandonAsset(): void {
       isAbandoned = true;
       removeListeners();
-      reject(new Error(`Storing asset ${asset.id} was aborted or exceeded ${ASSET_TIMEOUT_MILLISECONDS} ms`));
+      reject(new Error(`Storing asset ${asset.id} was aborted or exceeded ${ASSET_TIMEOUT_MS} ms`));
     }
 
     storePhoto(adapters, { uri: asset.uri, role: "finished", takenAt: getCaptureTime(asset), assetId: asset.id })

@@ -70,7 +70,7 @@ test("the notification has a date trigger on the app's channel and no record det
   ]);
 });
 
-test("a notification is canceled with the last record of its group", async () => {
+test("a notification is cancelled with the last record of its group", async () => {
   const scheduler = createExpoReminderScheduler();
   await Promise.all([scheduler.schedule("record-a", fireAt), scheduler.schedule("record-b", fireAt)]);
 

@@ -48,7 +48,7 @@ const openColorForm: ColorActions["openColorForm"] = ({ colorId, nail } = {}) =>
   }
 };
 
-/** Returns true when the draft has room for another color. Otherwise shows the limit. */
+/** Returns true when the draft is below the color limit. Otherwise shows the limit in a toast. */
 export function checkColorLimit(): boolean {
   const { draft } = useRecordDraftStore.getState();
   if (draft !== null && isColorLimitReached(draft.fields)) {

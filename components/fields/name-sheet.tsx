@@ -26,7 +26,10 @@ interface NameSheetProps {
   onClose: () => void;
 }
 
-/** Picks stored salons or tags, or takes a new name. Mount it to open it. Closing it keeps a typed name, unless the text is a search that has matches. */
+/**
+ * Picks stored salons or tags, or takes a new name. Mount it to open it.
+ * Closing it keeps a typed name, unless the text is a search that has matches.
+ */
 export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose }: NameSheetProps): ReactNode {
   const { title, noun, schema, optionRole } = TABLE_OPTIONS[table];
   const namesQuery = useDatabaseQuery(listNames, table);

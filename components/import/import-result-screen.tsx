@@ -41,7 +41,7 @@ export function ImportResultScreen({ job, onResume }: { job: ImportJob; onResume
         )
       }
     >
-      <EmptyState {...getSummary(job)} />
+      <EmptyState {...describeImport(job)} />
       <ListGroup>
         {job.undatedCount > 0 && (
           <ListRow
@@ -93,7 +93,7 @@ export function ImportResultScreen({ job, onResume }: { job: ImportJob; onResume
   );
 }
 
-function getSummary({ stopReason, importedCount, recordIds }: ImportJob): {
+function describeImport({ stopReason, importedCount, recordIds }: ImportJob): {
   icon: IconName;
   title: string;
   message: string;

@@ -12,7 +12,7 @@ import { useCurrentDate } from "@/hooks/use-clock";
 import { useImportSelectionStore } from "@/store/import-selection";
 
 const COMBINE_LABEL = "Combine photos from the same day";
-/** The footer does not scroll, and must leave room for the grid. */
+/** The footer does not scroll, and must leave space for the grid. */
 const MAX_FOOTER_FONT_SCALE = 1.4;
 
 interface SelectionFooterProps {

@@ -72,7 +72,7 @@ export function RecordCard({ record, hasRateBadge = false, dateStyle = "short" }
   );
 }
 
-/** In a narrow card, one star and a number leave room for the salon's name. */
+/** In a narrow card, one star and a number leave space for the salon's name. */
 function WearStars({ rating }: { rating: number }): ReactNode {
   const size = useIsLargeText() ? 22 : 12;
   if (!useIsCompact()) {

@@ -18,7 +18,7 @@ import {
 import { getColorLetter, groupNailNotes } from "@/domain/nail-labels";
 import type { RecordFields } from "@/domain/record";
 
-/** Room above the hand for the selection ring of an extra-long nail, in path units. */
+/** The margin above the hand for the selection ring of an extra-long nail, in path units. */
 const TOP_MARGIN = 6;
 export const HAND_ASPECT_RATIO = HAND_SIZE.width / (HAND_SIZE.height + TOP_MARGIN);
 

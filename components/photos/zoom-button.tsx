@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { IconButton } from "@/components/ui/icon-button";
 
-/** The alternative to a pinch or a double tap. It sits in the bottom right corner of its parent. */
+/** The alternative to a pinch or a double tap. It is positioned in the bottom right corner of its parent. */
 export function ZoomButton({ isZoomed, onPress }: { isZoomed: boolean; onPress: () => void }): ReactNode {
   return (
     <IconButton

@@ -12,7 +12,7 @@ const COMPACT_PHOTO_HEIGHT_FRACTION = 0.36;
 
 interface SalonLayoutProps {
   photos?: readonly Photo[];
-  /** Makes the photos shorter, to leave room for a nail map or many colors. */
+  /** Makes the photos shorter, to leave space for a nail map or many colors. */
   hasCompactPhotos?: boolean;
   children: ReactNode;
 }

@@ -16,7 +16,7 @@ import { clampPoint, type ImageLayout, type Point, toImagePoint, toViewportPoint
 /** A touch that moves farther than this is a drag, not a tap. */
 const TOUCH_SLOP = 8;
 /** A long press samples too, when the finger lifts. */
-const MAX_TAP_DURATION = 10_000;
+const MAX_TAP_DURATION_MS = 10_000;
 
 interface MarkerDrag {
   /** The marker's position if the drag started on it or on the loupe. Otherwise the marker jumps to the finger. */
@@ -58,7 +58,7 @@ export function useSamplerGestures(
   const tapGesture = useTapGesture({
     testID: "sampler-tap",
     maxDistance: TOUCH_SLOP,
-    maxDuration: MAX_TAP_DURATION,
+    maxDuration: MAX_TAP_DURATION_MS,
     onActivate: ({ x, y }) => {
       "worklet";
       moveMarker({ x, y });
@@ -83,7 +83,7 @@ export function useSamplerGestures(
       if (drag === null) {
         panBy({ x: changeX, y: changeY });
       } else if (numberOfPointers > 1) {
-        // The first finger of a pinch often moves before the second one lands.
+        // The first finger of a pinch often moves before the second one touches down.
         setImagePoint(drag.previousImagePoint);
         markerDrag.set(null);
       } else if (drag.grabbedAt) {

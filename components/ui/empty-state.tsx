@@ -10,7 +10,7 @@ interface EmptyStateProps {
   icon?: IconName;
   /** Replaces `icon`. */
   illustration?: ReactNode;
-  /** The buttons for what to do next. */
+  /** The action buttons. */
   children?: ReactNode;
 }
 

@@ -5,7 +5,7 @@ import { useForegroundEffect } from "@/hooks/use-foreground-effect";
 
 const WAKE_LOCK_TAG = "focused-screen";
 
-/** During a transition, the next screen can take the lock before the previous screen gives it up. */
+/** During a transition, the next screen can acquire the lock before the previous screen releases it. */
 let holderCount = 0;
 
 /** Suspends auto-lock while it is mounted in the focused screen. */

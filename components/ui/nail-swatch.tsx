@@ -4,7 +4,7 @@ import { useThemeColor } from "@/components/ui/theme";
 import type { NailLength, NailShape } from "@/domain/nail";
 import { DEFAULT_NAIL_LENGTH, DEFAULT_NAIL_SHAPE, getNailPath, NAIL_HEIGHTS, NAIL_WIDTH } from "@/domain/nail-geometry";
 
-/** Room for the outline on each side of the nail, in path units. */
+/** The margin for the outline on each side of the nail, in path units. */
 const MARGIN = 1;
 
 interface NailPathsProps {
