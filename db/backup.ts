@@ -4,6 +4,7 @@ import { listIdeas, upsertIdea } from "@/db/ideas";
 import { listNames, resolveNames } from "@/db/names";
 import { listRecordsById } from "@/db/record-queries";
 import { insertRecords } from "@/db/records";
+import { selectColumn } from "@/db/rows";
 import { BACKUP_PAGE_SIZE, type BackupCounts, type JournalSnapshot } from "@/domain/backup-format";
 import type { ManicureRecord } from "@/domain/record";
 import type { JournalKeys } from "@/domain/restore-plan";
@@ -19,8 +20,9 @@ export async function countJournalItems(transaction: Transaction): Promise<Backu
 /** Reads the records in pages, so that no single result blocks the JavaScript thread while it is parsed. */
 export async function readJournalSnapshot(transaction: Transaction): Promise<JournalSnapshot> {
   const records: ManicureRecord[] = [];
-  for (const recordIds of chunk(await selectIds(transaction, "SELECT id FROM records ORDER BY id"), BACKUP_PAGE_SIZE)) {
-    records.push(...(await listRecordsById(transaction, recordIds)));
+  const recordIds = await selectColumn<string>(transaction, "SELECT id FROM records ORDER BY id");
+  for (const pageIds of chunk(recordIds, BACKUP_PAGE_SIZE)) {
+    records.push(...(await listRecordsById(transaction, pageIds)));
   }
   return {
     salonNames: await listNames(transaction, "salons"),
@@ -34,10 +36,12 @@ export async function readJournalKeys(transaction: Transaction): Promise<Journal
   const photos = await transaction.execute<{ id: string; file_name: string }>("SELECT id, file_name FROM photos");
   const [lastIdea] = await transaction.execute<{ value: number | null }>("SELECT max(sort_index) AS value FROM ideas");
   return {
-    recordIds: new Set(await selectIds(transaction, "SELECT id FROM records")),
-    ideaIds: new Set(await selectIds(transaction, "SELECT id FROM ideas")),
-    colorIds: new Set(await selectIds(transaction, "SELECT id FROM colors")),
-    linkedRecordIds: new Set(await selectIds(transaction, "SELECT record_id AS id FROM ideas WHERE status = 'done'")),
+    recordIds: new Set(await selectColumn<string>(transaction, "SELECT id FROM records")),
+    ideaIds: new Set(await selectColumn<string>(transaction, "SELECT id FROM ideas")),
+    colorIds: new Set(await selectColumn<string>(transaction, "SELECT id FROM colors")),
+    linkedRecordIds: new Set(
+      await selectColumn<string>(transaction, "SELECT record_id FROM ideas WHERE status = 'done'"),
+    ),
     fileNamesByPhotoId: new Map(photos.map((photo) => [photo.id, photo.file_name])),
     maxIdeaSortIndex: lastIdea?.value ?? null,
   };
@@ -61,9 +65,4 @@ export async function insertJournal(
   for (const idea of journal.ideas) {
     await upsertIdea(transaction, idea);
   }
-}
-
-async function selectIds(transaction: Transaction, sql: string): Promise<string[]> {
-  const rows = await transaction.execute<{ id: string }>(sql);
-  return rows.map((row) => row.id);
 }
