@@ -2,8 +2,9 @@ import fc from "fast-check";
 import orderBy from "lodash-es/orderBy";
 import { listJournalPage, listJournalTags, listRecordSummaries } from "@/db/journal";
 import { listNames } from "@/db/names";
-import { getSeason, SEASONS } from "@/domain/season";
+import { SEASONS } from "@/domain/season";
 import { buildColor, buildPhoto, buildRecord } from "@/test/support/builders";
+import { getSeason } from "@/test/support/get-season";
 import { seedRecords } from "@/test/support/seed";
 import { createTestAdapters } from "@/test/support/test-adapters";
 
