@@ -2,9 +2,8 @@ import fc from "fast-check";
 import orderBy from "lodash-es/orderBy";
 import { listJournalPage, listJournalTags, listRecordSummaries } from "@/db/journal";
 import { listNames } from "@/db/names";
-import { SEASONS } from "@/domain/season";
+import { getSeason, SEASONS } from "@/domain/season";
 import { buildColor, buildPhoto, buildRecord } from "@/test/support/builders";
-import { getSeason } from "@/test/support/get-season";
 import { seedRecords } from "@/test/support/seed";
 import { createTestAdapters } from "@/test/support/test-adapters";
 

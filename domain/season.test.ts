@@ -1,4 +1,4 @@
-import { getSeason } from "@/test/support/get-season";
+import { getSeason } from "@/domain/season";
 import { describeInTimeZones } from "@/test/support/time-zones";
 
 describeInTimeZones(() => {

@@ -35,3 +35,11 @@ export function getSeasonMonths(season: Season, regionCode: string | null): read
   const isSouthern = regionCode !== null && SOUTHERN_REGION_CODES.has(regionCode.toUpperCase());
   return NORTHERN_MONTHS[isSouthern ? OPPOSITE_SEASONS[season] : season];
 }
+
+export function getSeason(date: string, regionCode: string | null): Season {
+  const season = SEASONS.find((candidate) => getSeasonMonths(candidate, regionCode).includes(date.slice(5, 7)));
+  if (season === undefined) {
+    throw new RangeError(`date must have the format YYYY-MM-DD, received "${date}"`);
+  }
+  return season;
+}
