@@ -1,9 +1,17 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
 import { Text } from "@/components/ui/text";
 import { mergeClassNames } from "@/components/ui/theme";
 
 /** Renders nothing while `message` is undefined. */
 export function FieldError({ message, className }: { message: string | undefined; className?: string }): ReactNode {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message !== undefined && Platform.OS === "ios") {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   if (message === undefined) {
     return null;
   }
