@@ -5,7 +5,7 @@ const config: ExpoConfig = {
   slug: "topcoat-preview",
   platforms: ["web"],
   userInterfaceStyle: "automatic",
-  web: { output: "single", favicon: "../assets/images/icon.png" },
+  web: { output: "single", favicon: `${__dirname}/../assets/images/icon.png` },
   experiments: { reactCompiler: true },
 };
 
