@@ -24,6 +24,7 @@ async function addLibraryPhotos(page: Page, filePaths: string[]): Promise<void> 
 
 async function saveRecord(page: Page): Promise<void> {
   await getButton(page, "Save").click();
+  await page.waitForURL("/record/*");
   await getButton(page, "Wear Again").waitFor();
 }
 
@@ -55,7 +56,7 @@ test("a record saved through the file chooser is found after a reload", async ({
   await saveRecord(page);
   await getButton(page, "Back").click();
 
-  await reloadPreview(page);
+  await reloadPreview(page, "/");
   await page.getByRole("searchbox", { name: "Search" }).fill("tortoise");
   await expect(getButton(page, /^March 10, 2025/).locator("img")).not.toHaveJSProperty("naturalWidth", 0);
 });

@@ -29,7 +29,7 @@ test.describe("stored data", () => {
         await transaction.execute("DELETE FROM records WHERE rowid > 3");
       }),
     );
-    await reloadPreview(page);
+    await reloadPreview(page, "/");
     expect(await countRecords(page)).toBe(3);
   });
 
@@ -37,7 +37,7 @@ test.describe("stored data", () => {
     await openPreview(page, "/", { dataset: "empty" });
     await writePhotoFile(page);
     await page.reload();
-    await reloadPreview(page);
+    await reloadPreview(page, "/");
     const bytes = await page.evaluate(async () => [...(await window.previewAdapters.photoStorage.readFile("a.jpg"))]);
     expect(bytes).toEqual([1, 2, 3]);
   });
@@ -62,8 +62,7 @@ test.describe("query parameters", () => {
   test("apply on any route and outlast navigation and a reload", async ({ page }) => {
     await openPreview(page, "/trends", { dataset: "empty", currentDate: "2025-03-01" });
     await page.getByRole("tab", { name: "Wishlist" }).click();
-    await expect(page).toHaveURL("/wishlist");
-    await reloadPreview(page);
+    await reloadPreview(page, "/wishlist");
     const currentDate = await page.evaluate(() => window.previewAdapters.clock.getCurrentTime().toDateString());
     expect(currentDate).toBe("Sat Mar 01 2025");
   });

@@ -38,7 +38,7 @@ test("a dragged idea keeps its new position after a reload", async ({ page }) =>
   await expect(page.getByText(TITLE_PATTERN)).toHaveText(expectedTitles);
   // A read resolves after the writes that were queued before it.
   await page.evaluate(() => window.previewAdapters.database.read(() => Promise.resolve()));
-  await reloadPreview(page);
+  await reloadPreview(page, "/wishlist");
 
   await expect.poll(() => getVisualOrder(page)).toEqual(expectedTitles);
 });

@@ -9,8 +9,12 @@ export async function openPreview(page: Page, path = "/", parameters: PreviewQue
   await waitForPreview(page);
 }
 
-/** Restarts the app on its current route, with its stored data and parameters. */
-export async function reloadPreview(page: Page): Promise<void> {
+/**
+ * Restarts the app on `currentPath`, with its stored data and parameters. The router changes the URL asynchronously,
+ * and a change that is still pending would abort the reload.
+ */
+export async function reloadPreview(page: Page, currentPath: string): Promise<void> {
+  await page.waitForURL(currentPath);
   await page.reload();
   await waitForPreview(page);
 }
