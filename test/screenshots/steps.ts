@@ -40,6 +40,12 @@ export function openIdea(pathPrefix: string): Step {
   return openRow(pathPrefix, "SELECT id FROM ideas ORDER BY sort_index");
 }
 
+/** Runs `sql` as a write. The state must set `changesData`. */
+export function executeSql(sql: string): Step {
+  return (page) =>
+    page.evaluate((query) => window.previewAdapters.database.write((transaction) => transaction.execute(query)), sql);
+}
+
 export function pressControl(name: Name): Step {
   return (page) => findControl(page, name).click();
 }
