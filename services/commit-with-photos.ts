@@ -3,7 +3,7 @@ import type { DatabaseOperation, Transaction } from "@/adapters/database";
 import { deleteDraft } from "@/db/drafts";
 import { listFileNamesOfOtherOwners, listFileNamesOfOwner, readFileNamesByPhotoId } from "@/db/photos";
 import { UserError } from "@/domain/errors";
-import { getPhotoFileName, getThumbnailFileName, type Photo } from "@/domain/photo";
+import { getPhotoFileName, getStoredFileNames, getThumbnailFileName, type Photo } from "@/domain/photo";
 import { assertDiskSpace } from "@/services/disk-space";
 import { releasePhotoFiles } from "@/services/photo-cleanup";
 
@@ -27,7 +27,8 @@ export async function commitAndReleasePhotos(
 
 /**
  * Saves the record or idea `owner` through `writeRows`. A photo whose file belongs to another owner is first copied
- * to a new file, so no two owners share one. On failure the copies are deleted and the draft is kept.
+ * to a new file, so no two owners share one.
+ * Throws a `UserError` when the file of a new photo is missing. On failure the copies are deleted and the draft is kept.
  */
 export async function commitWithPhotos(
   adapters: Pick<Adapters, "database" | "photoStorage" | "generateId">,
@@ -35,6 +36,7 @@ export async function commitWithPhotos(
   writeRows: (transaction: Transaction, photos: Photo[]) => Promise<void>,
 ): Promise<void> {
   assertDiskSpace(adapters);
+  await assertNewPhotoFiles(adapters, owner);
   const fileNames = owner.photos.map((photo) => photo.fileName);
   const sharedFileNames = await adapters.database.read((transaction) =>
     listFileNamesOfOtherOwners(transaction, owner.id, fileNames),
@@ -43,7 +45,8 @@ export async function commitWithPhotos(
 
   try {
     for (const [sourceFileName, targetFileName] of copyFileNames) {
-      await copyPhotoFiles(adapters, sourceFileName, targetFileName);
+      await adapters.photoStorage.copyFile(sourceFileName, targetFileName);
+      await adapters.photoStorage.copyFile(getThumbnailFileName(sourceFileName), getThumbnailFileName(targetFileName));
     }
     await commitAndReleasePhotos(adapters, owner.id, async (transaction) => {
       // A stored photo keeps its file: after a first save of the same draft, the file in the draft can be deleted.
@@ -59,15 +62,17 @@ export async function commitWithPhotos(
   }
 }
 
-async function copyPhotoFiles(
-  { photoStorage }: Pick<Adapters, "photoStorage">,
-  sourceFileName: string,
-  targetFileName: string,
+/** A stored photo is exempt: its missing file must not block an edit, and a restore can bring the file back. */
+async function assertNewPhotoFiles(
+  { database, photoStorage }: Pick<Adapters, "database" | "photoStorage">,
+  owner: { id: string; photos: readonly Photo[] },
 ): Promise<void> {
-  const sourceThumbnailName = getThumbnailFileName(sourceFileName);
-  if (!photoStorage.hasFile(sourceFileName) || !photoStorage.hasFile(sourceThumbnailName)) {
-    throw new UserError("One of these photos is no longer on this phone. Remove it, then save again.");
+  const storedFileNames = await database.read((transaction) => readFileNamesByPhotoId(transaction, owner.id));
+  const missingIndex = owner.photos.findIndex(
+    ({ id, fileName }) =>
+      !storedFileNames.has(id) && !getStoredFileNames(fileName).every((name) => photoStorage.hasFile(name)),
+  );
+  if (missingIndex !== -1) {
+    throw new UserError(`Photo ${missingIndex + 1} is no longer on this phone. Remove it, then save again.`);
   }
-  await photoStorage.copyFile(sourceFileName, targetFileName);
-  await photoStorage.copyFile(sourceThumbnailName, getThumbnailFileName(targetFileName));
 }

@@ -35,6 +35,12 @@ describe("saveIdea", () => {
     expect(await readIdeas(adapters)).toMatchObject([{ title: "Mocha chrome", notes: "Short", tagNames: ["Fall"] }]);
   });
 
+  test("refuses a new photo whose file is missing", async () => {
+    const draft = buildIdeaDraft({ photos: [buildPhoto()] });
+    await expect(saveIdea(adapters, draft)).rejects.toThrow("Photo 1 is no longer on this phone");
+    expect(await readIdeas(adapters)).toEqual([]);
+  });
+
   test("accepts a photo without a title", async () => {
     const photos = [buildPhoto()];
     await seedPhotoFiles(adapters, photos);

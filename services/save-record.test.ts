@@ -53,6 +53,17 @@ describe("a new record", () => {
     expect(await adapters.database.read((transaction) => listNames(transaction, "salons"))).toEqual(["Café"]);
   });
 
+  test.each([
+    ["full-size file", 0],
+    ["thumbnail", 1],
+  ])("is refused with the photo's position when its %s is missing", async (_, fileIndex) => {
+    const photos = [buildPhoto(), buildPhoto()];
+    const draft = await seedNewDraft({ photos });
+    await adapters.photoStorage.deleteFile(getStoredFileNames(photos[1].fileName)[fileIndex]);
+    await expect(saveRecord(adapters, draft)).rejects.toThrow("Photo 2 is no longer on this phone");
+    expect([await readRecords(adapters), await readDrafts(adapters)]).toEqual([[], [draft]]);
+  });
+
   test("keeps its draft and files after a failed write", async () => {
     const draft = await seedNewDraft();
     failNextWrite(adapters);
@@ -68,6 +79,14 @@ describe("an edit", () => {
     const record = await seedRecord({ photos: [buildPhoto(), keptPhoto] });
     await saveRecord(adapters, await seedDraft(adapters, { recordId: record.id }, { photos: [keptPhoto] }));
     expect(adapters.photoStorage.getFileNames()).toEqual(getStoredFileNames(keptPhoto.fileName).sort());
+  });
+
+  test("keeps a stored photo whose file is missing, which a restore can bring back", async () => {
+    const record = await seedRecord();
+    const draft = await seedDraft(adapters, { recordId: record.id }, { notes: "Edited" });
+    await adapters.photoStorage.deleteFile(record.photos[0].fileName);
+    await saveRecord(adapters, draft);
+    expect(await readRecords(adapters)).toMatchObject([{ notes: "Edited", photos: record.photos }]);
   });
 
   test("keeps a rating and a favorite mark that were set after the draft started", async () => {
