@@ -3,7 +3,7 @@ import { JSON_LIST_SQL } from "@/db/rows";
 import type { JournalFilter } from "@/domain/journal-filter";
 import { NAIL_SHAPES } from "@/domain/nail";
 import { getSeasonMonths } from "@/domain/season";
-import { getSearchTerms } from "@/domain/text";
+import { getSearchTerms, getTermSpellings } from "@/domain/text";
 
 export type SqlCondition = [sql: string, ...parameters: SqlValue[]];
 
@@ -32,6 +32,12 @@ export function buildJournalConditions(filter: JournalFilter): SqlCondition[] {
 
 /** `instr` matches literally, whereas LIKE treats "%" and "_" as wildcards. */
 function buildTermCondition(term: string): SqlCondition {
+  const spellings = getTermSpellings(term);
+  if (spellings.length > 1) {
+    // The code's number excludes most rows in one scan, so that few are scanned for each spelling.
+    const spellingsSql = spellings.map(() => "instr(' ' || search_text, ?)").join(" OR ");
+    return [`instr(search_text, ?) AND (${spellingsSql})`, term.replace(/^\D+/, ""), ...spellings];
+  }
   const shapes = NAIL_SHAPES.filter((shape) => shape.startsWith(term));
   if (shapes.length === 0) {
     return ["instr(search_text, ?)", term];

@@ -45,6 +45,16 @@ describe("search", () => {
     ["100%", { notes: "100% chrome" }],
     ["_", { notes: "base_coat" }],
     ["O'Neil", { technician: "O’Neil" }],
+    ["bubble bath,", { colors: [buildColor({ code: "Bubble Bath" })] }],
+    ["“bubble bath”", { colors: [buildColor({ code: "Bubble Bath" })] }],
+    ["wedding,almond.", { tagNames: ["Wedding"], shape: "almond" }],
+    ["美甲，红色。", { notes: "红色猫眼美甲" }],
+    ["?", { notes: "Too thick?" }],
+    ["n 214", { colors: [buildColor({ code: "N-214" })] }],
+    ["N214", { colors: [buildColor({ code: "N-214" })] }],
+    ["N-214", { colors: [buildColor({ code: "N214" })] }],
+    ["DND751", { colors: [buildColor({ brand: "DND", code: "751" })] }],
+    ["O’Neil", { technician: "O'Neil" }],
     ["iris almond", { salonName: "Studio Iris", shape: "almond" }],
   ])("%j finds %j", async (searchText, fields) => {
     expect(await isFound(searchText, fields)).toBe(true);
@@ -55,6 +65,10 @@ describe("search", () => {
     ["シェル", { notes: "ジェル" }],
     ["100%", { notes: "100 percent" }],
     ["_", { notes: "base coat" }],
+    ["?", { notes: "plain" }],
+    ["1,5", { notes: "1 coat, 5 days" }],
+    ["N214", { colors: [buildColor({ brand: "Neon", code: "B-214" })] }],
+    ["N214", { colors: [buildColor({ brand: "Neon", code: "214" })] }],
     ["iris chrome", { salonName: "Studio Iris" }],
     ["' OR 1=1 --", { notes: "plain" }],
   ])("%j does not find %j", async (searchText, fields) => {

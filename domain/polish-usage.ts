@@ -2,7 +2,7 @@ import orderBy from "lodash-es/orderBy";
 import type { Polish } from "@/domain/color";
 import { getColorFamily } from "@/domain/color-family";
 import { sortByHue } from "@/domain/color-space";
-import { formatCount, getSearchTerms, normalizeSearchText } from "@/domain/text";
+import { formatCount, matchesSearch } from "@/domain/text";
 import { sortByWear, type WearStatistics } from "@/domain/wear-statistics";
 
 /** A polish, as it was entered in its newest record, and its statistics over the records that use it. */
@@ -31,14 +31,12 @@ export function sortPolishes(polishes: readonly PolishUsage[], order: PolishOrde
 
 /** Matches every term of `searchText` against the brand, the color family, and the code or else the hex value. */
 export function searchPolishes(polishes: readonly PolishUsage[], searchText: string): readonly PolishUsage[] {
-  const terms = getSearchTerms(searchText);
-  if (terms.length === 0) {
+  if (searchText.trim() === "") {
     return polishes;
   }
-  return polishes.filter(({ brand, code, hex }) => {
-    const text = normalizeSearchText(`${brand} ${code || hex} ${getColorFamily(hex)}`);
-    return terms.every((term) => text.includes(term));
-  });
+  return polishes.filter(({ brand, code, hex }) =>
+    matchesSearch(`${brand} ${code || hex} ${getColorFamily(hex)}`, searchText),
+  );
 }
 
 /** Returns the text that accompanies `getPolishName`: the brand when the name is the code, else the color family. */

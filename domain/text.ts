@@ -15,6 +15,12 @@ const FOLDED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_FOLDINGS).join("
 const APOSTROPHE_PATTERN = /[‘’‛ʼ`´′]/g;
 /** Combining marks on an ASCII letter. In other scripts a mark can make a different letter, as in й and ジ. */
 const LATIN_ACCENT_PATTERN = /([a-z])[\u0300-\u036F]+/g;
+/** A list separator in Latin, CJK or Arabic text. A comma between two digits belongs to a number. */
+const COMMA_PATTERN = /(?<!\d),|,(?!\d)|[，、،]/;
+/** Quotation marks, parentheses and sentence punctuation around a word. */
+const OUTER_PUNCTUATION_PATTERN = /^["“”„«»「(]+|["“”«»」).。:;!?]+$/g;
+/** Captures both parts of a polish code such as "n-214". One digit is too common to keep the Journal's search fast. */
+const CODE_PATTERN = /^([a-z]+)-?(\d\d.*)$/;
 /** Captures a surrogate pair, and matches an unpaired surrogate without capturing it. */
 const SURROGATE_PATTERN = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
 
@@ -43,15 +49,35 @@ export function normalizeSearchText(text: string): string {
     .normalize("NFC");
 }
 
-/** Returns the normalized, whitespace-separated terms of `query`. */
+/** Returns the entries of the comma-separated list `text` that are not blank, with collapsed whitespace. */
+export function splitAtCommas(text: string): string[] {
+  return text
+    .split(COMMA_PATTERN)
+    .map(collapseWhitespace)
+    .filter((entry) => entry !== "");
+}
+
+/** Returns the normalized words of `query` without their outer punctuation. Punctuation alone stays a term. */
 export function getSearchTerms(query: string): string[] {
-  return [...new Set(normalizeSearchText(query).split(" "))].filter((term) => term !== "");
+  const words = splitAtCommas(normalizeSearchText(query)).flatMap((entry) => entry.split(" "));
+  return [...new Set(words.map((word) => word.replace(OUTER_PUNCTUATION_PATTERN, "") || word))];
+}
+
+/**
+ * Returns the substrings that satisfy `term`: "n214", "n-214" and " n 214" for a code, else only `term`.
+ * The leading space excludes "neon 214", so the searched text must also start with one.
+ */
+export function getTermSpellings(term: string): string[] {
+  const [, letters, number] = CODE_PATTERN.exec(term) ?? [];
+  return number === undefined ? [term] : [`${letters}${number}`, `${letters}-${number}`, ` ${letters} ${number}`];
 }
 
 /** Returns true when `text` contains every term of `query`. */
 export function matchesSearch(text: string, query: string): boolean {
-  const normalizedText = normalizeSearchText(text);
-  return getSearchTerms(query).every((term) => normalizedText.includes(term));
+  const searchedText = ` ${normalizeSearchText(text)}`;
+  return getSearchTerms(query).every((term) =>
+    getTermSpellings(term).some((spelling) => searchedText.includes(spelling)),
+  );
 }
 
 export function exceedsLength(text: string, maxGraphemeCount: number): boolean {
