@@ -6,7 +6,9 @@ import { Chip } from "@/components/ui/chip";
 import { FieldError } from "@/components/ui/field-error";
 import { Section } from "@/components/ui/section";
 import { listFrequentTagNames } from "@/db/editor-suggestions";
+import { listNames } from "@/db/names";
 import { tagNamesSchema } from "@/domain/field-schemas";
+import { parseTagNames } from "@/domain/tag-names";
 import { getNameKey } from "@/domain/text";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 
@@ -20,12 +22,13 @@ interface TagsFieldProps {
 /** The most used and the selected tags as chips, with a sheet for all others. It only produces valid lists. */
 export function TagsField({ tagNames, onChange }: TagsFieldProps): ReactNode {
   const frequentNames = useDatabaseQuery(listFrequentTagNames, SUGGESTED_TAG_COUNT).data ?? [];
+  const storedNames = useDatabaseQuery(listNames, "tags").data ?? [];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [error, setError] = useState<string>();
   const selectedKeys = new Set(tagNames.map(getNameKey));
 
-  function addTag(name: string): string | undefined {
-    const result = tagNamesSchema.safeParse([...tagNames, name]);
+  function addTags(names: readonly string[]): string | undefined {
+    const result = tagNamesSchema.safeParse([...tagNames, ...names]);
     if (result.success) {
       onChange(result.data);
     }
@@ -42,7 +45,7 @@ export function TagsField({ tagNames, onChange }: TagsFieldProps): ReactNode {
       <View className="-my-1 flex-row flex-wrap gap-x-2">
         {uniqBy([...frequentNames, ...tagNames], getNameKey).map((name) => {
           const isSelected = selectedKeys.has(getNameKey(name));
-          const toggleTag = () => (isSelected ? removeTag(name) : setError(addTag(name)));
+          const toggleTag = () => (isSelected ? removeTag(name) : setError(addTags([name])));
           return <Chip key={name} label={name} isSelected={isSelected} onPress={toggleTag} />;
         })}
         <Chip label="Add tag" icon="add" onPress={() => setIsSheetOpen(true)} />
@@ -52,7 +55,7 @@ export function TagsField({ tagNames, onChange }: TagsFieldProps): ReactNode {
         <NameSheet
           table="tags"
           selectedNames={tagNames}
-          onSelect={addTag}
+          onSelect={(text) => addTags(parseTagNames(text, storedNames))}
           onDeselect={removeTag}
           onClose={() => setIsSheetOpen(false)}
         />
