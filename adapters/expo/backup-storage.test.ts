@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
-import { expoBackupStorage } from "@/adapters/expo/backup-storage";
+import { deleteInterruptedBackup, expoBackupStorage } from "@/adapters/expo/backup-storage";
 
 const directory = new Directory(Paths.document, "picked");
 const file = new File(directory, "backup.zip");
@@ -19,9 +19,10 @@ async function pickStoredFile(platform: "ios" | "android") {
 }
 
 beforeEach(() => directory.create());
-afterEach(() => directory.delete());
+afterEach(() => [directory, ...Paths.cache.list()].forEach((entry) => entry.delete()));
 
-test("written chunks are stored in order in the picked directory", async () => {
+test.each(["ios", "android"])("written chunks are stored in order in the picked directory on %s", async (platform) => {
+  jest.replaceProperty(Platform, "OS", platform);
   const writer = await createWriter();
   await writer.writeBytes(BYTES.slice(0, 1));
   await writer.writeBytes(BYTES.slice(1));
@@ -32,7 +33,7 @@ test("written chunks are stored in order in the picked directory", async () => {
 test("commit rejects when the provider stored fewer bytes", async () => {
   const writer = await createWriter();
   await writer.writeBytes(BYTES);
-  await file.write(BYTES.slice(1));
+  await (directory.list()[0] as File).write(BYTES.slice(1));
   await expect(writer.commit()).rejects.toThrow("has 3 bytes after 4 were written");
 });
 
@@ -40,7 +41,33 @@ test("discard deletes the file", async () => {
   const writer = await createWriter();
   await writer.writeBytes(BYTES);
   await writer.discard();
-  expect(file.exists).toBe(false);
+  expect(directory.list()).toEqual([]);
+});
+
+test("an uncommitted file has the extension .partial on iOS", async () => {
+  jest.replaceProperty(Platform, "OS", "ios");
+  await (await createWriter()).writeBytes(BYTES);
+  expect(directory.list().map(({ name }) => name)).toEqual(["backup.zip.partial"]);
+});
+
+describe("the next launch on Android", () => {
+  let writer;
+  beforeEach(async () => {
+    jest.replaceProperty(Platform, "OS", "android");
+    writer = await createWriter();
+    await writer.writeBytes(BYTES);
+  });
+
+  test("deletes an uncommitted file", async () => {
+    await deleteInterruptedBackup();
+    expect(directory.list()).toEqual([]);
+  });
+
+  test("keeps a committed file", async () => {
+    await writer.commit();
+    await deleteInterruptedBackup();
+    expect(await file.bytes()).toEqual(BYTES);
+  });
 });
 
 test.each(["File picking was cancelled by the user", "The file picker was cancelled by the user"])(

@@ -7,6 +7,9 @@ const ZIP_MIME_TYPE = "application/zip";
 /** Android providers report a zip file under any of these types. */
 const READABLE_MIME_TYPES = [ZIP_MIME_TYPE, "application/x-zip-compressed", "application/octet-stream"];
 
+/** On Android, holds the URI of the backup file while it is incomplete. */
+const markerFile = new File(Paths.cache, "incomplete-backup.txt");
+
 async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
@@ -19,7 +22,8 @@ async function pickDirectory(): Promise<Directory | null> {
   }
 }
 
-function createWriter(file: File): BackupWriter {
+/** Calls `markComplete` once every byte is stored. */
+function createWriter(file: File, markComplete: () => void): BackupWriter {
   let handle: FileHandle | undefined;
   let writtenByteCount = 0;
   return {
@@ -34,6 +38,7 @@ function createWriter(file: File): BackupWriter {
       if (file.size !== writtenByteCount) {
         throw new Error(`${file.name} has ${file.size} bytes after ${writtenByteCount} were written`);
       }
+      markComplete();
     },
     async discard() {
       try {
@@ -43,6 +48,15 @@ function createWriter(file: File): BackupWriter {
       }
     },
   };
+}
+
+/** Deletes the file of an Android backup during which the process ended. Access to its directory outlives the process. */
+export async function deleteInterruptedBackup(): Promise<void> {
+  if (markerFile.exists) {
+    const uri = await markerFile.text();
+    markerFile.delete();
+    deleteFileIfPresent(new File(uri));
+  }
 }
 
 function createReader(handle: FileHandle, temporaryFile?: File): BackupReader {
@@ -89,8 +103,18 @@ async function openCacheCopy(file: File): Promise<BackupReader> {
 export const expoBackupStorage: BackupStorage = {
   async createFile(fileName) {
     const directory = await pickDirectory();
-    // An Android content URI cannot be joined with a file name, so the directory creates the file.
-    return directory && createWriter(directory.createFile(fileName, ZIP_MIME_TYPE));
+    if (!directory) {
+      return null;
+    }
+    if (Platform.OS === "ios") {
+      const partialFile = directory.createFile(`${fileName}.partial`, ZIP_MIME_TYPE);
+      return createWriter(partialFile, () => partialFile.rename(fileName));
+    }
+    // An Android content URI can be neither joined with a file name nor renamed.
+    const file = directory.createFile(fileName, ZIP_MIME_TYPE);
+    // A full phone can still save a backup to another drive.
+    await markerFile.write(file.uri).catch(() => undefined);
+    return createWriter(file, () => deleteFileIfPresent(markerFile));
   },
   async pickFile() {
     const { result: file } = await File.pickFileAsync({ mimeTypes: READABLE_MIME_TYPES });

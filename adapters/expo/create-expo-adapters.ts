@@ -4,7 +4,7 @@ import { defaultDatabaseDirectory } from "expo-sqlite";
 import type { Adapters } from "@/adapters/adapters";
 import type { SqlConnection } from "@/adapters/database";
 import { excludeFromBackup } from "@/adapters/expo/backup-exclusion";
-import { expoBackupStorage } from "@/adapters/expo/backup-storage";
+import { deleteInterruptedBackup, expoBackupStorage } from "@/adapters/expo/backup-storage";
 import { NativeDatePicker } from "@/adapters/expo/date-picker";
 import { readDeviceLocale } from "@/adapters/expo/device-locale";
 import { nativeDialogs } from "@/adapters/expo/dialogs";
@@ -26,6 +26,8 @@ async function openDeviceStorage(): Promise<SqlConnection> {
 }
 
 export function createExpoAdapters(): Adapters {
+  // A restore refuses a partial file that cannot be deleted.
+  deleteInterruptedBackup().catch(() => undefined);
   const reminderScheduler = createExpoReminderScheduler();
   return {
     database: createDatabase(openDeviceStorage),
