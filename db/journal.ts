@@ -6,6 +6,7 @@ import { SALON_NAME_SQL } from "@/db/record-queries";
 import { buildJsonBooleanSql, JSON_LIST_SQL, selectJsonRows } from "@/db/rows";
 import type { JournalFilter } from "@/domain/journal-filter";
 import type { ManicureRecord } from "@/domain/record";
+import { sortByName } from "@/domain/text";
 
 /** The Journal's sort key. All three columns sort descending. */
 export type JournalCursor = Pick<ManicureRecord, "date" | "createdAt" | "id">;
@@ -75,8 +76,9 @@ export interface JournalTag {
 }
 
 /** Returns the tags that at least one record has, in alphabetical order. */
-export function listJournalTags(transaction: Transaction): Promise<JournalTag[]> {
-  return transaction.execute(
+export async function listJournalTags(transaction: Transaction): Promise<JournalTag[]> {
+  const tags = await transaction.execute<JournalTag>(
     "SELECT id, name FROM tags WHERE EXISTS (SELECT 1 FROM record_tags WHERE tag_id = tags.id) ORDER BY name_key",
   );
+  return sortByName(tags);
 }

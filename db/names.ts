@@ -1,7 +1,7 @@
 import type { Transaction } from "@/adapters/database";
-import { insertRows, JSON_LIST_SQL, selectColumn, selectJsonRows } from "@/db/rows";
+import { insertRows, JSON_LIST_SQL, selectJsonRows } from "@/db/rows";
 import type { NameUsage } from "@/domain/name-usage";
-import { getNameKey } from "@/domain/text";
+import { getNameKey, sortByName } from "@/domain/text";
 
 /** The tables whose rows are names that are unique by `getNameKey`. */
 export type NameTable = "salons" | "tags";
@@ -36,17 +36,19 @@ export async function resolveNames(
 }
 
 /** Returns every name in `table`, in alphabetical order. */
-export function listNames(transaction: Transaction, table: NameTable): Promise<string[]> {
-  return selectColumn(transaction, `SELECT name FROM ${table} ORDER BY name_key`);
+export async function listNames(transaction: Transaction, table: NameTable): Promise<string[]> {
+  const rows = await transaction.execute<{ name: string }>(`SELECT name FROM ${table} ORDER BY name_key`);
+  return sortByName(rows).map((row) => row.name);
 }
 
 /** Returns every row of `table` with its usage counts, in alphabetical order. */
-export function listNameUsages(transaction: Transaction, table: NameTable): Promise<NameUsage[]> {
-  return selectJsonRows(
+export async function listNameUsages(transaction: Transaction, table: NameTable): Promise<NameUsage[]> {
+  const usages = await selectJsonRows<NameUsage>(
     transaction,
     `SELECT json_object('id', id, 'name', name, 'key', name_key, ${USAGE_COUNTS_SQL[table]}) AS json
      FROM ${table} ORDER BY name_key`,
   );
+  return sortByName(usages);
 }
 
 export async function countNames(transaction: Transaction, table: NameTable): Promise<number> {

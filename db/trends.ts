@@ -3,6 +3,7 @@ import { JOURNAL_ORDER_SQL } from "@/db/journal";
 import { RATING_COLUMNS } from "@/db/records";
 import { selectJsonRows } from "@/db/rows";
 import type { Rating, RatingField } from "@/domain/record";
+import { sortByName } from "@/domain/text";
 import type { MonthColors, SalonStatistics } from "@/domain/trends";
 
 const SALON_STATISTICS_SQL = `
@@ -21,8 +22,9 @@ export async function countRecordsAndPolishes(
 }
 
 /** Returns the salons that have a record, in alphabetical order. */
-export function listSalonStatistics(transaction: Transaction): Promise<SalonStatistics[]> {
-  return transaction.execute(`${SALON_STATISTICS_SQL} GROUP BY name_key HAVING visitCount > 0 ORDER BY name_key`);
+export async function listSalonStatistics(transaction: Transaction): Promise<SalonStatistics[]> {
+  const sql = `${SALON_STATISTICS_SQL} GROUP BY name_key HAVING visitCount > 0 ORDER BY name_key`;
+  return sortByName(await transaction.execute<SalonStatistics>(sql));
 }
 
 /** Returns null when `salonId` has no record. */

@@ -1,3 +1,4 @@
+import sortBy from "lodash-es/sortBy";
 import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
 
 /** Lowercase letters that differ from their search form but have no Unicode decomposition. */
@@ -47,6 +48,11 @@ export function normalizeSearchText(text: string): string {
     .replace(FOLDED_LETTER_PATTERN, (letter) => LETTER_FOLDINGS[letter] ?? letter)
     .replace(APOSTROPHE_PATTERN, "'")
     .normalize("NFC");
+}
+
+/** Returns `items` in alphabetical order, with "Été" under E, whereas SQLite sorts it after Z. Ties keep their order. */
+export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
+  return sortBy(items, ({ name }) => normalizeSearchText(name));
 }
 
 /** Returns the entries of the comma-separated list `text` that are not blank, with collapsed whitespace. */
