@@ -62,6 +62,15 @@ test("a currency with three decimals keeps all three", () => {
   expect(parsePrice("12.345", { currency: "KWD", decimalSeparator: "." })).toBe(12345);
 });
 
+test.each([
+  ["45.500", ","],
+  ["45,500", "."],
+])("%j is ambiguous in a currency with three decimals where the decimal separator is %j", (text, decimalSeparator) => {
+  expect(() => parsePrice(text, { currency: "TND", decimalSeparator })).toThrow(
+    `TND has 3 decimals, so this could be two amounts. Write 45${decimalSeparator}500 or 45500.`,
+  );
+});
+
 test.each(["-5", "$-5", "−5"])("%j is rejected as negative", (text) => {
   expect(() => parsePrice(text, US_DOLLARS)).toThrow("can’t be negative");
 });

@@ -63,7 +63,7 @@ export function parsePrice(text: string, format: PriceFormat): number | null {
   assertMatchingCurrency(leadingUnit, format);
   assertMatchingCurrency(trailingUnit, format);
 
-  const [integerText, fractionText] = splitAtDecimalSeparator(numberText, normalizePriceText(format.decimalSeparator));
+  const [integerText, fractionText] = splitAtDecimalSeparator(numberText, format);
   if (!INTEGER_PATTERN.test(integerText) || !/^\d*$/.test(fractionText)) {
     throw createFormatError(format);
   }
@@ -111,11 +111,19 @@ function assertMatchingCurrency(unit: string | undefined, format: PriceFormat): 
 }
 
 /** The last "." or "," is the decimal separator, unless it repeats or can only be a thousands separator here. */
-function splitAtDecimalSeparator(numberText: string, localSeparator: string): [integer: string, fraction: string] {
+function splitAtDecimalSeparator(
+  numberText: string,
+  { currency, decimalSeparator }: PriceFormat,
+): [integer: string, fraction: string] {
   const index = Math.max(numberText.lastIndexOf("."), numberText.lastIndexOf(","));
   const separator = numberText.charAt(index);
   const isRepeated = numberText.indexOf(separator) !== index;
-  const isThousandsSeparator = separator !== localSeparator && /^[1-9]\d{0,2}[.,]\d{3}$/.test(numberText);
+  const isThousandsSeparator =
+    separator !== normalizePriceText(decimalSeparator) && /^[1-9]\d{0,2}[.,]\d{3}$/.test(numberText);
+  if (isThousandsSeparator && getFractionDigitCount(currency) === 3) {
+    const readings = [decimalSeparator, ""].map((replacement) => numberText.replace(separator, replacement));
+    throw new UserError(`${currency} has 3 decimals, so this could be two amounts. Write ${readings.join(" or ")}.`);
+  }
   if (index === -1 || isRepeated || isThousandsSeparator) {
     return [numberText, ""];
   }
