@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { groupAssets } from "@/domain/import-plan";
-import { appendAssets, getCaptureDate } from "@/domain/library-asset";
+import { appendAssets, formatMonthLabel, getCaptureDate } from "@/domain/library-asset";
 import { buildAsset, listCaptureTimes } from "@/test/support/library";
 
 const currentDate = "2025-03-10";
@@ -21,10 +21,22 @@ test("a page continues the last month, without the asset that it repeats", () =>
     buildAsset,
   );
 
-  expect(appendAssets(appendAssets([], [june, may]), [may, earlierMay, undated])).toEqual([
+  expect(appendAssets(appendAssets([], [june, may], currentDate), [may, earlierMay, undated], currentDate)).toEqual([
     { month: "2023-06", assets: [june] },
     { month: "2023-05", assets: [may, earlierMay] },
-    { month: "undated", assets: [undated] },
+    { month: "trailing-undated", assets: [undated] },
+  ]);
+});
+
+test("photos with a corrupt or future time are listed as undated, in the library's order", () => {
+  const [corrupt, tomorrow, today, undated] = [null, "2025-03-11T00:00", "2025-03-10T23:59", null].map(buildAsset);
+
+  const sections = appendAssets(appendAssets([], [corrupt], currentDate), [tomorrow, today, undated], currentDate);
+
+  expect(sections.map(({ month, assets }) => [formatMonthLabel(month), assets])).toEqual([
+    ["No date", [corrupt, tomorrow]],
+    ["March 2025", [today]],
+    ["No date", [undated]],
   ]);
 });
 

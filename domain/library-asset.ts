@@ -11,13 +11,15 @@ export interface LibraryAsset {
   creationTime: number | null;
 }
 
-/** The assets of one local calendar month. `month` is `YYYY-MM`, or `UNDATED_MONTH`. */
+/** The assets of one local calendar month. `month` is `YYYY-MM`, or one of the two undated values. */
 export interface AssetSection {
   month: string;
   assets: readonly LibraryAsset[];
 }
 
-const UNDATED_MONTH = "undated";
+/** The library sorts a future or corrupt time first and a missing time last, so undated assets can be at both ends. */
+const LEADING_UNDATED_MONTH = "leading-undated";
+const TRAILING_UNDATED_MONTH = "trailing-undated";
 
 /** Returns the local calendar date of the capture, or null when the time is missing, zero or on a future day. */
 export function getCaptureDate({ creationTime }: LibraryAsset, currentDate: string): string | null {
@@ -42,22 +44,26 @@ export function getAssetKey(asset: LibraryAsset): string {
   return buildAssetKey(asset.id, getCaptureTime(asset));
 }
 
-export function getAssetMonth({ creationTime }: LibraryAsset): string {
-  if (!creationTime) {
-    return UNDATED_MONTH;
-  }
-  const time = new Date(creationTime);
-  return `${time.getFullYear()}-${String(time.getMonth() + 1).padStart(2, "0")}`;
-}
-
 export function formatMonthLabel(month: string): string {
-  return month === UNDATED_MONTH ? "No date" : formatMonth(month, "monthAndYear");
+  return month === LEADING_UNDATED_MONTH || month === TRAILING_UNDATED_MONTH
+    ? "No date"
+    : formatMonth(month, "monthAndYear");
 }
 
 /** Returns `sections` with `assets` added. A section that gains no asset keeps its identity. */
-export function appendAssets(sections: readonly AssetSection[], assets: readonly LibraryAsset[]): AssetSection[] {
+export function appendAssets(
+  sections: readonly AssetSection[],
+  assets: readonly LibraryAsset[],
+  currentDate: string,
+): AssetSection[] {
   const sectionsByMonth = new Map(sections.map((section) => [section.month, section]));
-  for (const [month, monthAssets] of Object.entries(groupBy(assets, getAssetMonth))) {
+  let hasDatedAsset = sections.some((section) => section.month !== LEADING_UNDATED_MONTH);
+  const assetsByMonth = groupBy(assets, (asset) => {
+    const month = getCaptureDate(asset, currentDate)?.slice(0, "YYYY-MM".length);
+    hasDatedAsset ||= month !== undefined;
+    return month ?? (hasDatedAsset ? TRAILING_UNDATED_MONTH : LEADING_UNDATED_MONTH);
+  });
+  for (const [month, monthAssets] of Object.entries(assetsByMonth)) {
     // Offsets shift when a photo is added between two page requests, so a page can repeat an asset.
     sectionsByMonth.set(month, { month, assets: unionBy(sectionsByMonth.get(month)?.assets, monthAssets, "id") });
   }

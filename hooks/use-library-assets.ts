@@ -37,9 +37,11 @@ export function useLibraryAssets(year: number | null): LibraryAssets {
   }
 
   const loadNextPage = (): void => applyResult(pager.loadNextPage());
+  // The failed load can be of either kind.
+  const retry = (): void => applyResult(pager.reload().then(() => pager.loadNextPage()));
   useLibraryEffect(() => applyResult(pager.reload()));
 
-  return { data: list, hasFailed, retry: loadNextPage, loadNextPage, loadMonth };
+  return { data: list, hasFailed, retry, loadNextPage, loadMonth };
 }
 
 /** Returns the years from the current one back to that of the oldest asset. Empty while loading and after a failure. */

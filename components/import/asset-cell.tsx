@@ -7,15 +7,22 @@ import { ImageFrame } from "@/components/ui/photo-image";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { mergeClassNames } from "@/components/ui/theme";
-import type { LibraryAsset } from "@/domain/library-asset";
+import { getCaptureDate, type LibraryAsset } from "@/domain/library-asset";
 import { deselectAssets, useImportSelectionStore } from "@/store/import-selection";
 
 /** The cell has a fixed size, and the control's label carries the same text. */
 const MAX_OVERLAY_FONT_SCALE = 1.5;
 
-export function AssetCell({ asset, isImported }: { asset: LibraryAsset; isImported: boolean }): ReactNode {
+interface AssetCellProps {
+  asset: LibraryAsset;
+  isImported: boolean;
+  currentDate: string;
+}
+
+export function AssetCell({ asset, isImported, currentDate }: AssetCellProps): ReactNode {
   const isSelected = useImportSelectionStore((selection) => selection.assets.has(asset.id));
-  const label = asset.creationTime ? `Photo, ${format(asset.creationTime, "MMMM d, yyyy, h:mm a")}` : "Photo, no date";
+  const captureTime = getCaptureDate(asset, currentDate) === null ? null : asset.creationTime;
+  const label = captureTime ? `Photo, ${format(captureTime, "MMMM d, yyyy, h:mm a")}` : "Photo, no date";
   return (
     <Pressable
       role="checkbox"

@@ -12,6 +12,7 @@ import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useIsLargeText } from "@/components/ui/theme";
 import { listImportedAssetKeys } from "@/db/imported-assets";
 import { getAssetKey, type AssetSection, type LibraryAsset } from "@/domain/library-asset";
+import { useCurrentDate } from "@/hooks/use-clock";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { type LibraryAssets, useLibraryAssets } from "@/hooks/use-library-assets";
 import { type AssetList, isMonthComplete } from "@/services/asset-pager";
@@ -74,9 +75,10 @@ interface LoadedGridProps {
 
 function LoadedGrid({ list, importedKeys, assets, header }: LoadedGridProps): ReactNode {
   const { hasFailed, retry, loadMonth, loadNextPage } = assets;
-  const items = list.sections.flatMap(buildGridItems);
+  const items = list.sections.flatMap(getGridItems);
   const headerIndexes = range(items.length).filter((index) => items[index]?.type === "header");
   const isLargeText = useIsLargeText();
+  const currentDate = useCurrentDate();
 
   function renderItem({ item }: { item: GridItem }): ReactElement {
     if (item.type === "header") {
@@ -92,7 +94,9 @@ function LoadedGrid({ list, importedKeys, assets, header }: LoadedGridProps): Re
           const asset = item.assets[index];
           return (
             <View key={index} className="aspect-square flex-1">
-              {asset && <AssetCell asset={asset} isImported={importedKeys.has(getAssetKey(asset))} />}
+              {asset && (
+                <AssetCell asset={asset} isImported={importedKeys.has(getAssetKey(asset))} currentDate={currentDate} />
+              )}
             </View>
           );
         })}
@@ -117,6 +121,15 @@ function LoadedGrid({ list, importedKeys, assets, header }: LoadedGridProps): Re
       contentContainerStyle={{ paddingBottom: SCREEN_MARGIN }}
     />
   );
+}
+
+/** The list retains several earlier values of `data`. They share these items, so that each row exists only once. */
+const gridItemsBySection = new WeakMap<AssetSection, GridItem[]>();
+
+function getGridItems(section: AssetSection): GridItem[] {
+  const items = gridItemsBySection.get(section) ?? buildGridItems(section);
+  gridItemsBySection.set(section, items);
+  return items;
 }
 
 function buildGridItems(section: AssetSection): GridItem[] {
