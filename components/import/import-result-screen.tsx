@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
+import { DoubleTapGuard } from "@/components/import/double-tap-guard";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -31,14 +32,16 @@ export function ImportResultScreen({ job, onResume }: { job: ImportJob; onResume
     <ScrollScreen
       header={<ModalHeader title="Import" />}
       footer={
-        permission === "undetermined" ? (
-          <ButtonRow>
-            <Button label="Not now" variant="secondary" onPress={closeScreen} />
-            <Button label="Remind me" icon="bell" onPress={requestPermission} />
-          </ButtonRow>
-        ) : (
-          <Button label="Done" onPress={closeScreen} />
-        )
+        <DoubleTapGuard contentKey="result">
+          {permission === "undetermined" ? (
+            <ButtonRow>
+              <Button label="Not now" variant="secondary" onPress={closeScreen} />
+              <Button label="Remind me" icon="bell" onPress={requestPermission} />
+            </ButtonRow>
+          ) : (
+            <Button label="Done" onPress={closeScreen} />
+          )}
+        </DoubleTapGuard>
       }
     >
       <EmptyState {...describeImport(job)} />

@@ -28,7 +28,11 @@ export function PhotoSelectionScreen({ isLimited, onImport }: PhotoSelectionScre
   const [isYearMenuVisible, setIsYearMenuVisible] = useState(false);
 
   useDiscardGuard({ hasChanges: useImportSelectionStore((state) => state.assets.size > 0) });
-  useEffect(() => clearSelection, []);
+  useEffect(() => {
+    // A month that finishes loading after this screen has closed is still added to the selection.
+    clearSelection();
+    return clearSelection;
+  }, []);
 
   const yearAction = { label: String(year ?? "Year"), onPress: () => setIsYearMenuVisible(true) };
   return (

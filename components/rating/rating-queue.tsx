@@ -1,4 +1,6 @@
+import difference from "lodash-es/difference";
 import { type ReactNode, useState } from "react";
+import { DoubleTapGuard } from "@/components/import/double-tap-guard";
 import { RatingPrompt, RatingSkeleton } from "@/components/rating/rating-prompt";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -12,8 +14,12 @@ import { useDatabaseQuery } from "@/hooks/use-database-query";
 
 /** A rating is saved as it is chosen. Advancing is a separate tap, so that a wrong star can be corrected. */
 export function RatingQueue({ dueIds }: { dueIds: readonly string[] }): ReactNode {
-  // `dueIds` shrinks with each rating. The queue keeps the first value, so that its positions stay fixed.
-  const [recordIds] = useState(dueIds);
+  // `dueIds` shrinks with each rating. The queue only grows, so that its positions stay fixed.
+  const [recordIds, setRecordIds] = useState(dueIds);
+  const newIds = difference(dueIds, recordIds);
+  if (newIds.length > 0) {
+    setRecordIds([...recordIds, ...newIds]);
+  }
   const [{ index, ratedCount }, setPosition] = useState({ index: 0, ratedCount: 0 });
   const query = useDatabaseQuery(listRecordSummaries, recordIds.slice(index, index + 1));
 
@@ -23,7 +29,8 @@ export function RatingQueue({ dueIds }: { dueIds: readonly string[] }): ReactNod
 
   // While the next record loads, `data` still holds the previous one.
   const record = query.data?.[0];
-  const isRated = record !== undefined && record.id === recordIds[index] && record.wearRating !== null;
+  const isStale = record !== undefined && record.id !== recordIds[index];
+  const isRated = record !== undefined && !isStale && record.wearRating !== null;
   const isSingle = recordIds.length === 1;
   const dueIdSet = new Set(dueIds);
   const nextIndex = recordIds.findIndex((recordId, position) => position > index && dueIdSet.has(recordId));
@@ -46,11 +53,13 @@ export function RatingQueue({ dueIds }: { dueIds: readonly string[] }): ReactNod
         />
       }
       footer={
-        <Button
-          label={isRated ? nextLabel : "Skip this one"}
-          variant={isRated ? "primary" : "secondary"}
-          onPress={advanceQueue}
-        />
+        <DoubleTapGuard contentKey={isStale ? null : String(index)}>
+          <Button
+            label={isRated ? nextLabel : "Skip this one"}
+            variant={isRated ? "primary" : "secondary"}
+            onPress={advanceQueue}
+          />
+        </DoubleTapGuard>
       }
     >
       {query.hasFailed && <LoadFailure onRetry={query.retry} />}
@@ -65,7 +74,14 @@ function QueueResult({ ratedCount, skippedCount }: { ratedCount: number; skipped
     skippedCount > 0 && "The ones you skipped keep their Rate badge.",
   ].filter(Boolean);
   return (
-    <ScrollScreen header={<ModalHeader title="Rate" />} footer={<Button label="Close" onPress={closeScreen} />}>
+    <ScrollScreen
+      header={<ModalHeader title="Rate" />}
+      footer={
+        <DoubleTapGuard contentKey="result">
+          <Button label="Close" onPress={closeScreen} />
+        </DoubleTapGuard>
+      }
+    >
       <EmptyState
         icon="sparkles"
         title={skippedCount > 0 ? "That’s all for now" : "All caught up"}

@@ -1,9 +1,9 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { deleteRecord } from "@/services/delete-record";
 import { emitAppStateChange } from "@/test/support/app-state";
 import { buildRecord } from "@/test/support/builders";
 import { readRecords } from "@/test/support/drafts";
-import { pressButton } from "@/test/support/import-screen";
+import { pressButton, pressButtonImmediately } from "@/test/support/import-screen";
 import { advanceTimers, renderApp } from "@/test/support/render-app";
 import { seedRecords } from "@/test/support/seed";
 import { createTestAdapters, type TestAdapters } from "@/test/support/test-adapters";
@@ -52,6 +52,58 @@ test("Skip advances and leaves the record unrated", async () => {
 
   expect(screen.getByText(/You rated 1 manicure\. The ones you skipped/)).toBeOnTheScreen();
   expect(await readRecords(adapters)).toMatchObject([{ wearRating: null }, { wearRating: 5 }]);
+});
+
+describe("a double tap", () => {
+  test.each([
+    ["Skip", ["Skip this one"]],
+    ["Next", ["Wear: 4 stars", "Next"]],
+  ])("on %s advances by one record", async (_, buttonNames) => {
+    await seedRecords(adapters, [march, april, may]);
+    await renderApp({ adapters, initialUrl: "/rate" });
+    for (const name of buttonNames) {
+      await pressButton(name);
+    }
+
+    await pressButtonImmediately("Skip this one");
+
+    expect(screen.getByLabelText("Manicure from April 15, 2023")).toBeOnTheScreen();
+  });
+
+  test("on the last record leaves the result open", async () => {
+    await seedRecords(adapters, [april, may]);
+    const app = await renderApp({ adapters, initialUrl: "/rate" });
+    await pressButton("Skip this one");
+    await pressButton("Skip this one");
+
+    await pressButtonImmediately("Close");
+
+    expect(app.getPathname()).toBe("/rate");
+  });
+});
+
+test("Skip is ignored until the next record has loaded", async () => {
+  await seedRecords(adapters, [march, april, may]);
+  await renderApp({ adapters, initialUrl: "/rate" });
+  await screen.findByLabelText("Manicure from May 27, 2023");
+  jest.spyOn(adapters.database, "read").mockReturnValue(new Promise(() => {}));
+  await pressButton("Skip this one");
+
+  await pressButton("Skip this one");
+
+  expect(await findHeading("2 of 3")).toBeOnTheScreen();
+});
+
+test("a reminder that is tapped while the finished queue is open shows its record", async () => {
+  await seedRecords(adapters, [{ ...may, ratingReminderAt: "2025-03-24T12:00:00.000Z" }]);
+  await renderApp({ adapters, initialUrl: "/rate" });
+  await findHeading("All caught up");
+
+  adapters.clock.setCurrentTime(new Date("2025-03-24T12:00:30.000Z"));
+  await emitAppStateChange("active");
+  await act(() => adapters.reminderScheduler.tapNotification());
+
+  expect(await screen.findByLabelText("Manicure from May 27, 2023")).toBeOnTheScreen();
 });
 
 test("Later closes the queue and keeps the badges", async () => {
