@@ -42,6 +42,13 @@ export function useEditorSession(options: EditorSessionOptions): EditorSession {
   // Set before the next render, because a write that is queued after the commit would recreate the draft row.
   const isRowFrozen = useRef(false);
 
+  // The message can name a photo by its position, which is another photo's after a removal.
+  const [previousPhotos, setPreviousPhotos] = useState(draft.photos);
+  if (previousPhotos !== draft.photos) {
+    setPreviousPhotos(draft.photos);
+    setSaveErrorMessage(undefined);
+  }
+
   // A failed write is not reported here: the next change writes again, and Save reports its own failure.
   function storeRow(): Promise<void> {
     hasStoredRow.current = true;
