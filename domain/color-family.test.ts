@@ -14,6 +14,7 @@ test.each([
   ["#FF0000", "Red"],
   ["#C8102E", "Red"],
   ["#6B1428", "Red"],
+  ["#FA6E55", "Orange"],
   ["#FF8000", "Orange"],
   ["#FBC3A0", "Orange"],
   ["#F7E39A", "Yellow"],

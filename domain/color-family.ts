@@ -10,7 +10,8 @@ interface HueRange {
 
 const HUE_RANGES: readonly HueRange[] = [
   { maxHue: 12, name: "Pink", dark: { name: "Red", maxLightness: 0.5 } },
-  { maxHue: 35, name: "Pink", dark: { name: "Red", maxLightness: 0.68 } },
+  { maxHue: 30, name: "Pink", dark: { name: "Red", maxLightness: 0.68 } },
+  { maxHue: 35, name: "Orange", dark: { name: "Red", maxLightness: 0.68 } },
   { maxHue: 80, name: "Orange", dark: { name: "Brown", maxLightness: 0.66 } },
   { maxHue: 100, name: "Yellow", dark: { name: "Brown", maxLightness: 0.62 } },
   { maxHue: 115, name: "Yellow", dark: { name: "Green", maxLightness: 0.75 } },
@@ -21,7 +22,7 @@ const HUE_RANGES: readonly HueRange[] = [
 ];
 const LAST_HUE_RANGE: HueRange = { maxHue: 360, name: "Pink", dark: { name: "Purple", maxLightness: 0.5 } };
 
-const NUDE_RANGE = { minHue: 35, maxHue: 95, minLightness: 0.65, maxChroma: 0.07 };
+const NUDE_RANGE = { minHue: 30, maxHue: 95, minLightness: 0.65, maxChroma: 0.07 };
 const MAX_BLACK_LIGHTNESS = 0.3;
 const MIN_WHITE_LIGHTNESS = 0.9;
 
