@@ -1,3 +1,4 @@
+import groupBy from "lodash-es/groupBy";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { Icon } from "@/components/ui/icon";
@@ -22,30 +23,43 @@ interface ActionSheetProps {
   onClose: () => void;
 }
 
-/** A menu in a sheet, which closes when an action is chosen. */
+/** A menu in a sheet, which closes when an action is chosen. Options and commands get a card each. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
   const { onClose } = sheetProps;
+  const actionsByRole = groupBy(actions, getActionRole);
   return (
     <Sheet closeLabel="Cancel" {...sheetProps}>
-      <ScrollView alwaysBounceVertical={false}>
-        <ListGroup>
-          {actions.map(({ label, icon, isDestructive, isSelected, onPress }) => (
-            <ListRow
-              key={label}
-              title={label}
-              icon={icon}
-              color={isDestructive ? "destructive" : "foreground"}
-              role={isSelected === undefined ? "button" : "radio"}
-              aria-checked={isSelected}
-              trailing={isSelected ? <Icon name="check" color="primary" /> : null}
-              onPress={() => {
-                onClose();
-                onPress();
-              }}
-            />
-          ))}
-        </ListGroup>
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3">
+        {Object.entries(actionsByRole).map(([role, roleActions]) => (
+          <ListGroup key={role}>
+            {roleActions.map((action) => (
+              <ActionRow key={action.label} action={action} onClose={onClose} />
+            ))}
+          </ListGroup>
+        ))}
       </ScrollView>
     </Sheet>
+  );
+}
+
+function getActionRole({ isSelected }: SheetAction): "button" | "radio" {
+  return isSelected === undefined ? "button" : "radio";
+}
+
+function ActionRow({ action, onClose }: { action: SheetAction; onClose: () => void }): ReactNode {
+  const { label, icon, isDestructive, isSelected, onPress } = action;
+  return (
+    <ListRow
+      title={label}
+      icon={icon}
+      color={isDestructive ? "destructive" : "foreground"}
+      role={getActionRole(action)}
+      aria-checked={isSelected}
+      trailing={isSelected ? <Icon name="check" color="primary" /> : null}
+      onPress={() => {
+        onClose();
+        onPress();
+      }}
+    />
   );
 }

@@ -6,7 +6,7 @@ import { Pressable, type PressableProps } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useIsLargeText } from "@/components/ui/theme";
 
-const ROW_CLASSES = "min-h-12 flex-row items-center gap-3 px-4 py-2";
+const ROW_CLASSES = "min-h-12 flex-row items-center gap-3 px-4 py-2.5";
 
 interface ListRowProps extends Partial<Pick<PressableProps, "aria-checked" | "role">> {
   title: string;

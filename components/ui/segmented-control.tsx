@@ -42,7 +42,7 @@ export function SegmentedControl<Value extends string>({
         >
           <View
             className={mergeClassNames(
-              "grow items-center justify-center rounded-[10px] border-continuous px-2 py-1",
+              "grow items-center justify-center rounded-[10px] border-continuous px-1.5 py-1",
               option === value && "bg-card shadow-sm dark:bg-border",
             )}
           >
