@@ -9,7 +9,7 @@ export function EmptyJournal(): ReactNode {
     <EmptyState
       illustration={<HandIllustration />}
       title="No manicures yet"
-      message={"Keep every set, shade and accent nail.\nIt all stays on this phone."}
+      message="Keep every set, shade and accent nail. It all stays on this phone."
     >
       <Button label="Add a manicure" icon="add" onPress={() => router.navigate("/editor")} />
       <Button label="Import from photos" icon="photos" variant="secondary" onPress={() => router.navigate("/import")} />

@@ -23,6 +23,8 @@ interface RecordCardProps {
 
 export function RecordCard({ record, hasRateBadge = false, dateStyle = "short" }: RecordCardProps): ReactNode {
   const { id, date, salonName, wearRating, favorite } = record;
+  const isCompact = useIsCompact();
+  const hasSpaceForDots = dateStyle === "short" || !isCompact;
   const longDate = formatDisplayDate(date, "long");
   const labelParts = [longDate, salonName, wearRating && formatCount(wearRating, "star"), favorite && "favorite"];
 
@@ -44,7 +46,7 @@ export function RecordCard({ record, hasRateBadge = false, dateStyle = "short" }
             <Text variant="subhead" weight="semibold" numberOfLines={1} className="shrink">
               {formatDisplayDate(date, dateStyle)}
             </Text>
-            <ColorDots hexes={record.hexes} />
+            {hasSpaceForDots && <ColorDots hexes={record.hexes} />}
           </View>
           <View className="flex-row items-center justify-between gap-1">
             <Text variant="footnote" color="muted" numberOfLines={1} className="shrink">
