@@ -4,6 +4,7 @@ import { LetteredSwatch } from "@/components/nails/color-letter";
 import { NailSwatch } from "@/components/ui/nail-swatch";
 import { Text } from "@/components/ui/text";
 import { getPolishName, type PolishColor } from "@/domain/color";
+import { getColorFamily } from "@/domain/color-family";
 import { formatColorPositions } from "@/domain/nail-labels";
 import type { RecordFields } from "@/domain/record";
 
@@ -19,15 +20,11 @@ interface ColorCodeProps {
 /** A color's name in large type, with its brand and the nails that it goes on. */
 export function ColorCode({ color, letter, record }: ColorCodeProps): ReactNode {
   const name = getPolishName(color);
-  const brand = color.brand === name ? "" : color.brand;
-  const positions = formatColorPositions(record.nails, color.id);
+  // A hex value alone means little to a technician, so it is followed by the color's everyday name.
+  const subtitle = name === color.hex ? getColorFamily(color.hex) : color.brand;
+  const details = [subtitle !== name && subtitle, formatColorPositions(record.nails, color.id)].filter(Boolean);
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={[name, brand, positions].filter(Boolean).join(", ")}
-      className="flex-row items-center gap-3.5"
-    >
+    <View accessible role="group" aria-label={[name, ...details].join(", ")} className="flex-row items-center gap-3.5">
       {letter === undefined ? (
         <NailSwatch fill={color.hex} shape={record.shape} height={SWATCH_HEIGHT} />
       ) : (
@@ -37,9 +34,9 @@ export function ColorCode({ color, letter, record }: ColorCodeProps): ReactNode 
         <Text variant="title" weight="semibold">
           {name}
         </Text>
-        {(brand !== "" || positions !== null) && (
+        {details.length > 0 && (
           <Text variant="callout" color="muted">
-            {[brand, positions].filter(Boolean).join(" · ")}
+            {details.join(" · ")}
           </Text>
         )}
       </View>

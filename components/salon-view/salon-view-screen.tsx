@@ -9,6 +9,7 @@ import { KeepAwake } from "@/components/ui/keep-awake";
 import { closeScreen } from "@/components/ui/navigation";
 import { QueryContent } from "@/components/ui/query-content";
 import { Screen } from "@/components/ui/screen";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { getIdea } from "@/db/ideas";
 import { getRecord } from "@/db/record-queries";
 import { type QueryResult, useDatabaseQuery } from "@/hooks/use-database-query";
@@ -47,9 +48,20 @@ function StoredIdea({ ideaId }: { ideaId: string }): ReactNode {
 function Fallback({ query, deletedTitle }: { query: QueryResult<unknown>; deletedTitle: string }): ReactNode {
   return (
     <SalonLayout>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<SalonSkeleton />}>
         {() => <EmptyState icon="delete" title={deletedTitle} message="Close this view and pick another to show." />}
       </QueryContent>
     </SalonLayout>
+  );
+}
+
+function SalonSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup className="grow gap-4">
+      <Skeleton className="grow rounded-3xl" />
+      <Skeleton className="h-14 w-3/4" />
+      <Skeleton className="h-14 w-2/3" />
+      <Skeleton className="h-44" />
+    </SkeletonGroup>
   );
 }

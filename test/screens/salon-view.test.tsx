@@ -24,9 +24,9 @@ test("keeps the price, salon and notes private", async () => {
   expect(screen.queryByText(/68|Studio Iris|Rushed/)).toBeNull();
 });
 
-test("a color without a code shows its hex value", async () => {
+test("a color without a code shows its hex value and everyday name", async () => {
   await renderSalonView({ photos: [], colors: [buildColor({ hex: "#14405C" })] });
-  expect(await screen.findByText("#14405C")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("#14405C, Blue")).toBeOnTheScreen();
 });
 
 test("shows all of 20 colors", async () => {
