@@ -36,10 +36,7 @@ export function SampleReadout({ hex, currentHex, isDecoding }: SampleReadoutProp
           <Icon name="arrow-right" size={16} color="muted" />
         </View>
       )}
-      <View className="items-center justify-center">
-        <NailSwatch fill={hex ?? emptyFill} height={SWATCH_HEIGHT} />
-        {isDecoding && <ActivityIndicator aria-label="Loading photo" color={indicatorColor} className="absolute" />}
-      </View>
+      <NailSwatch fill={hex ?? emptyFill} height={SWATCH_HEIGHT} />
       <View className="flex-1">
         <Text variant={isLargeText ? "subhead" : "title"} weight="semibold" aria-live="polite" className="tabular-nums">
           {hex ?? prompt}
@@ -50,6 +47,7 @@ export function SampleReadout({ hex, currentHex, isDecoding }: SampleReadoutProp
           </Text>
         )}
       </View>
+      {isDecoding && <ActivityIndicator aria-label="Loading photo" color={indicatorColor} />}
     </View>
   );
 }
