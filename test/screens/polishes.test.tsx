@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { upsertIdea } from "@/db/ideas";
 import { buildColor, buildIdea, buildPhoto, buildRecord } from "@/test/support/builders";
 import { pressControl } from "@/test/support/controls";
@@ -77,6 +77,24 @@ describe("a polish", () => {
     expect(
       screen.getByRole("button", { name: "Navy, Mochi, Together once, wear 4.0 from 1 rating" }),
     ).toBeOnTheScreen();
+  });
+
+  test("opens once on a double tap", async () => {
+    const app = await renderRoute("/polishes");
+    const row = screen.getByRole("button", { name: /^Navy/ });
+    await fireEvent.press(row);
+    await fireEvent.press(row);
+    await advanceTimers();
+    await pressControl("Back");
+    expect(app.getPathname()).toBe("/polishes");
+  });
+
+  test("returns to the polish that it was opened from", async () => {
+    await renderRoute("/polishes");
+    await pressControl(/^Cherry/);
+    await pressControl(/^Navy, Mochi, Together/);
+    await pressControl("Back");
+    expect(screen.getByRole("button", { name: /^Navy, Mochi, Together/ })).toBeOnTheScreen();
   });
 
   test("without companions, says to add base and top coats", async () => {
