@@ -6,6 +6,8 @@ import { Stars } from "@/components/ui/stars";
 import { type Rating, RATING_VALUES } from "@/domain/record";
 import { formatCount } from "@/domain/text";
 
+const MIN_TARGET_SIZE = 44;
+const STAR_PADDING = 4;
 const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 interface StarRatingProps {
@@ -19,6 +21,7 @@ interface StarRatingProps {
 /** Pressing the current star clears the rating. Screen readers present the row as one adjustable control. */
 export function StarRating({ label, value, onChange, starSize = 28 }: StarRatingProps): ReactNode {
   const filledCount = value ?? 0;
+  const targetSize = Math.max(MIN_TARGET_SIZE, starSize + 2 * STAR_PADDING);
 
   function changeRating(rating: Rating | null): void {
     playHaptic("selection");
@@ -49,11 +52,14 @@ export function StarRating({ label, value, onChange, starSize = 28 }: StarRating
           aria-label={`${label}: ${formatCount(rating, "star")}`}
           importantForAccessibility="no"
           onPress={() => changeRating(rating === value ? null : rating)}
-          className="min-h-11 min-w-11 items-center justify-center p-1 active:scale-90"
-        >
-          <Stars filledCount={rating <= filledCount ? 1 : 0} totalCount={1} size={starSize} hasOutline />
-        </Pressable>
+          feedback="highlight"
+          className="rounded-full"
+          style={{ width: targetSize, height: targetSize }}
+        />
       ))}
+      <View className="pointer-events-none absolute inset-0 justify-center">
+        <Stars filledCount={filledCount} size={starSize} spacing={targetSize} hasOutline />
+      </View>
     </View>
   );
 }
