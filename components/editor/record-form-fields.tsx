@@ -10,6 +10,7 @@ import { VisitGroup } from "@/components/editor/visit-group";
 import { PhotosField } from "@/components/fields/photos-field";
 import { TagsField } from "@/components/fields/tags-field";
 import { RatingRows } from "@/components/record/rating-rows";
+import { Deferred } from "@/components/ui/deferred";
 import { Section } from "@/components/ui/section";
 import { TextField } from "@/components/ui/text-field";
 import { getSuggestedDate, isVisitSetupEmpty } from "@/domain/draft-prefill";
@@ -59,39 +60,41 @@ export function RecordFormFields({ draft, errors, photoIntake, getAnchorRef }: R
         <ColorsSection colors={fields.colors} hasPhotos={fields.photos.length > 0} error={errors.colors} />
       </View>
       <StyleSections shape={fields.shape} length={fields.length} type={fields.type} />
-      <View ref={getAnchorRef("technique")} collapsable={false}>
-        <TextField
-          multiline
-          label="Technique"
-          placeholder="French tips, chrome, two thin coats…"
-          value={fields.technique}
-          error={errors.technique}
-          onChangeText={(technique) => setDraftFields({ technique })}
-        />
-      </View>
-      <View ref={getAnchorRef("technician")} collapsable={false}>
-        <TechnicianField technician={fields.technician} error={errors.technician} />
-      </View>
-      <View ref={getAnchorRef("price")} collapsable={false}>
-        <PriceField priceText={fields.priceText} currency={fields.currency} error={errors.price} />
-      </View>
-      <TagsField tagNames={fields.tagNames} onChange={(tagNames) => setDraftFields({ tagNames })} />
-      <Section title="Ratings">
-        <RatingRows
-          ratings={{ wearRating, finishRating, designRating }}
-          onChange={(field, rating) => setDraftFields({ [field]: rating })}
-        />
-      </Section>
-      <View ref={getAnchorRef("notes")} collapsable={false}>
-        <TextField
-          multiline
-          label="Notes"
-          placeholder="Anything to remember for next time"
-          value={fields.notes}
-          error={errors.notes}
-          onChangeText={(notes) => setDraftFields({ notes })}
-        />
-      </View>
+      <Deferred>
+        <View ref={getAnchorRef("technique")} collapsable={false}>
+          <TextField
+            multiline
+            label="Technique"
+            placeholder="French tips, chrome, two thin coats…"
+            value={fields.technique}
+            error={errors.technique}
+            onChangeText={(technique) => setDraftFields({ technique })}
+          />
+        </View>
+        <View ref={getAnchorRef("technician")} collapsable={false}>
+          <TechnicianField technician={fields.technician} error={errors.technician} />
+        </View>
+        <View ref={getAnchorRef("price")} collapsable={false}>
+          <PriceField priceText={fields.priceText} currency={fields.currency} error={errors.price} />
+        </View>
+        <TagsField tagNames={fields.tagNames} onChange={(tagNames) => setDraftFields({ tagNames })} />
+        <Section title="Ratings">
+          <RatingRows
+            ratings={{ wearRating, finishRating, designRating }}
+            onChange={(field, rating) => setDraftFields({ [field]: rating })}
+          />
+        </Section>
+        <View ref={getAnchorRef("notes")} collapsable={false}>
+          <TextField
+            multiline
+            label="Notes"
+            placeholder="Anything to remember for next time"
+            value={fields.notes}
+            error={errors.notes}
+            onChangeText={(notes) => setDraftFields({ notes })}
+          />
+        </View>
+      </Deferred>
     </>
   );
 }

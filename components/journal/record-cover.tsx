@@ -8,7 +8,7 @@ import type { RecordSummary } from "@/db/journal";
 import type { NailLength } from "@/domain/nail";
 
 const CANVAS_SIZE = 140;
-const BASELINE_Y = 93;
+const CENTERED_BASELINE_Y = 93;
 /** Thumb to pinky. A nail whose `hexIndex` the record lacks takes the first color, so a second color is the accent. */
 const DRAWN_NAILS: readonly { x: number; length: NailLength; hexIndex: number }[] = [
   { x: 20, length: "medium", hexIndex: 4 },
@@ -20,12 +20,18 @@ const DRAWN_NAILS: readonly { x: number; length: NailLength; hexIndex: number }[
 
 interface RecordCoverProps {
   record: Pick<RecordSummary, "coverFileName" | "hexes" | "shape">;
+  /** The vertical position of the drawn nails' cuticles, from 0 to `CANVAS_SIZE`. */
+  baselineY?: number;
   /** Must give the cover a size. */
   className?: string;
 }
 
 /** The thumbnail of the cover photo, or nails drawn in the record's colors when it has no photo. */
-export function RecordCover({ record: { coverFileName, hexes, shape }, className }: RecordCoverProps): ReactNode {
+export function RecordCover({
+  record: { coverFileName, hexes, shape },
+  baselineY = CENTERED_BASELINE_Y,
+  className,
+}: RecordCoverProps): ReactNode {
   if (coverFileName !== null) {
     return <PhotoImage fileName={coverFileName} className={className} />;
   }
@@ -41,7 +47,7 @@ export function RecordCover({ record: { coverFileName, hexes, shape }, className
       >
         <Rect width={CANVAS_SIZE} height={CANVAS_SIZE} fill={mainHex} fillOpacity={0.18} />
         {DRAWN_NAILS.map(({ x, length, hexIndex }) => (
-          <G key={x} transform={`translate(${x} ${BASELINE_Y})`}>
+          <G key={x} transform={`translate(${x} ${baselineY})`}>
             <NailPaths fill={hexes[hexIndex] ?? mainHex} shape={shape} length={length} />
           </G>
         ))}

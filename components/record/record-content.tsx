@@ -7,19 +7,20 @@ import { PhotoPager } from "@/components/photos/photo-pager";
 import { AddDetailsCard } from "@/components/record/add-details-card";
 import { DeleteRecordButton } from "@/components/record/delete-record-button";
 import { RatingRows } from "@/components/record/rating-rows";
+import { RecordColors } from "@/components/record/record-colors";
 import { RecordHeading } from "@/components/record/record-heading";
 import { RecordOrigin } from "@/components/record/record-origin";
 import { RecordSections } from "@/components/record/record-sections";
 import { RecordTopBar, TOP_BAR_HEIGHT } from "@/components/record/record-top-bar";
-import { Button } from "@/components/ui/button";
-import { ButtonRow } from "@/components/ui/button-row";
-import { Screen } from "@/components/ui/screen";
+import { Deferred } from "@/components/ui/deferred";
 import type { RecordDetail } from "@/db/record-detail";
 import { getVisibleHexes, isBareRecord, sortCoverFirst } from "@/domain/record-display";
 import { useOptimisticRecord } from "@/hooks/use-optimistic-record";
 import { useScrollThreshold } from "@/hooks/use-scroll-threshold";
 
 const COVER_HEIGHT_FRACTION = 0.46;
+/** Lower than on a card, so that the nails clear the top bar. */
+const DRAWN_COVER_BASELINE_Y = 112;
 
 export function useCoverHeight(): number {
   return Math.round(useWindowDimensions().height * COVER_HEIGHT_FRACTION);
@@ -35,7 +36,7 @@ export function RecordContent({ detail }: { detail: RecordDetail }): ReactNode {
   }
 
   return (
-    <Screen isEdgeToEdge footer={<RecordActions recordId={record.id} />}>
+    <>
       <RecordTopBar record={record} isOpaque={isPastThreshold} onToggleFavorite={toggleFavorite} onEdit={openEditor} />
       <ScrollView {...scrollProps}>
         {record.photos.length > 0 ? (
@@ -44,6 +45,7 @@ export function RecordContent({ detail }: { detail: RecordDetail }): ReactNode {
           <View style={{ height: coverHeight }}>
             <RecordCover
               record={{ coverFileName: null, hexes: getVisibleHexes(record), shape: record.shape }}
+              baselineY={DRAWN_COVER_BASELINE_Y}
               className="flex-1"
             />
           </View>
@@ -52,29 +54,14 @@ export function RecordContent({ detail }: { detail: RecordDetail }): ReactNode {
           <RecordHeading record={detail.record} />
           {isBareRecord(record) && <AddDetailsCard isImported={record.imported} onEdit={openEditor} />}
           <RatingRows ratings={record} onChange={changeRating} />
-          <RecordSections record={detail.record} />
-          <RecordOrigin sourceRecord={detail.sourceRecord} idea={detail.idea} />
-          <DeleteRecordButton record={record} />
+          <RecordColors record={detail.record} />
+          <Deferred>
+            <RecordSections record={detail.record} />
+            <RecordOrigin sourceRecord={detail.sourceRecord} idea={detail.idea} />
+            <DeleteRecordButton record={record} />
+          </Deferred>
         </View>
       </ScrollView>
-    </Screen>
-  );
-}
-
-function RecordActions({ recordId }: { recordId: string }): ReactNode {
-  return (
-    <ButtonRow>
-      <Button
-        label="Salon View"
-        icon="expand"
-        onPress={() => router.navigate({ pathname: "/salon-view", params: { recordId } })}
-      />
-      <Button
-        label="Wear Again"
-        icon="repeat"
-        variant="secondary"
-        onPress={() => router.navigate({ pathname: "/editor", params: { sourceRecordId: recordId } })}
-      />
-    </ButtonRow>
+    </>
   );
 }

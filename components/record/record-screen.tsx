@@ -1,10 +1,15 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RecordActions } from "@/components/record/record-actions";
 import { RecordContent, useCoverHeight } from "@/components/record/record-content";
+import { TOP_BAR_HEIGHT } from "@/components/record/record-top-bar";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { StackHeader } from "@/components/ui/headers";
+import { IconButton } from "@/components/ui/icon-button";
+import { closeScreen } from "@/components/ui/navigation";
 import { LoadFailure } from "@/components/ui/query-content";
 import { Screen } from "@/components/ui/screen";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
@@ -14,11 +19,12 @@ import { useDatabaseQuery } from "@/hooks/use-database-query";
 
 export function RecordScreen({ recordId }: { recordId: string }): ReactNode {
   const { data: detail, hasFailed, retry } = useDatabaseQuery(getRecordDetail, recordId);
-  if (detail) {
-    return <RecordContent key={detail.record.id} detail={detail} />;
-  }
-  if (detail === undefined && !hasFailed) {
-    return <RecordSkeleton />;
+  if (detail !== null && !hasFailed) {
+    return (
+      <Screen isEdgeToEdge footer={<RecordActions recordId={recordId} />}>
+        {detail ? <RecordContent key={detail.record.id} detail={detail} /> : <RecordSkeleton />}
+      </Screen>
+    );
   }
   return (
     <ScrollScreen header={<StackHeader title="Manicure" />}>
@@ -35,14 +41,18 @@ export function RecordScreen({ recordId }: { recordId: string }): ReactNode {
 
 function RecordSkeleton(): ReactNode {
   const coverHeight = useCoverHeight();
+  const topInset = useSafeAreaInsets().top;
   return (
-    <Screen isEdgeToEdge>
+    <View className="flex-1 overflow-hidden">
       <SkeletonGroup>
         <View className="bg-fill" style={{ height: coverHeight }} />
         <Skeleton className="mx-4 mt-2 h-8 w-60" />
         <Skeleton className="mx-4 h-5 w-44" />
         <Skeleton className="mx-4 h-36" />
       </SkeletonGroup>
-    </Screen>
+      <View className="absolute left-4 justify-center" style={{ top: topInset, height: TOP_BAR_HEIGHT }}>
+        <IconButton icon="chevron-left" variant="overlay" aria-label="Back" onPress={closeScreen} />
+      </View>
+    </View>
   );
 }

@@ -19,6 +19,14 @@ async function renderRecord(fields = {}, seedOtherData = async (_adapters) => {}
 const readRecord = ({ adapters }) => adapters.database.read((transaction) => getRecord(transaction, "record"));
 const getFavoriteButton = () => screen.getByRole("checkbox", { name: "Favorite" });
 
+test("Back works while the record loads", async () => {
+  const adapters = await createTestAdapters();
+  jest.spyOn(adapters.database, "read").mockReturnValue(new Promise(() => {}));
+  const app = await renderApp({ adapters, initialUrl: "/record/record" });
+  await pressControl("Back");
+  expect(app.getPathname()).toBe("/");
+});
+
 describe("content", () => {
   test("a full record shows every field", async () => {
     await renderRecord({
