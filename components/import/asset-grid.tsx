@@ -1,9 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
-import chunk from "lodash-es/chunk";
 import range from "lodash-es/range";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { ScrollView, View } from "react-native";
 import { AssetCell } from "@/components/import/asset-cell";
+import { COLUMN_COUNT, getGridItems, type GridItem } from "@/components/import/grid-items";
 import { MonthHeader } from "@/components/import/month-header";
 import { EmptyState } from "@/components/ui/empty-state";
 import { LoadFailure } from "@/components/ui/query-content";
@@ -11,22 +11,17 @@ import { SCREEN_MARGIN } from "@/components/ui/screen";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useIsLargeText } from "@/components/ui/theme";
 import { listImportedAssetKeys } from "@/db/imported-assets";
-import { getAssetKey, type AssetSection, type LibraryAsset } from "@/domain/library-asset";
+import { getAssetKey } from "@/domain/library-asset";
 import { useCurrentDate } from "@/hooks/use-clock";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { type LibraryAssets, useLibraryAssets } from "@/hooks/use-library-assets";
 import { type AssetList, isMonthComplete } from "@/services/asset-pager";
 import { retainSelection } from "@/store/import-selection";
 
-const COLUMN_COUNT = 3;
 const COLUMN_INDEXES = range(COLUMN_COUNT);
 const SKELETON_ROW_COUNT = 4;
 /** An off-screen row keeps its images in memory, and the pool of such rows is unbounded by default. */
 const MAX_RECYCLED_ROW_COUNT = 12;
-
-type GridItem =
-  | { type: "header"; key: string; section: AssetSection }
-  | { type: "row"; key: string; assets: readonly LibraryAsset[] };
 
 /** The library's photos of `year`, or of all years, by month. Give it a new `key` when `year` changes. */
 export function AssetGrid({ year, header }: { year: number | null; header: ReactElement | null }): ReactNode {
@@ -121,24 +116,6 @@ function LoadedGrid({ list, importedKeys, assets, header }: LoadedGridProps): Re
       contentContainerStyle={{ paddingBottom: SCREEN_MARGIN }}
     />
   );
-}
-
-/** The list retains several earlier values of `data`. They share these items, so that each row exists only once. */
-const gridItemsBySection = new WeakMap<AssetSection, GridItem[]>();
-
-function getGridItems(section: AssetSection): GridItem[] {
-  const items = gridItemsBySection.get(section) ?? buildGridItems(section);
-  gridItemsBySection.set(section, items);
-  return items;
-}
-
-function buildGridItems(section: AssetSection): GridItem[] {
-  const rows = chunk(section.assets, COLUMN_COUNT).map((assets, index): GridItem => ({
-    type: "row",
-    key: `${section.month}/${index}`,
-    assets,
-  }));
-  return [{ type: "header", key: section.month, section }, ...rows];
 }
 
 function GridSkeleton(): ReactNode {

@@ -19,5 +19,6 @@ export function DoubleTapGuard({ contentKey, children }: DoubleTapGuardProps): R
     return () => clearTimeout(timeoutId);
   }, [contentKey]);
 
-  return <View pointerEvents={contentKey !== null && contentKey === seenKey ? "auto" : "box-only"}>{children}</View>;
+  const isSeen = contentKey !== null && contentKey === seenKey;
+  return <View pointerEvents={isSeen ? "auto" : "box-only"}>{children}</View>;
 }
