@@ -5,6 +5,7 @@ import type { Step } from "@/test/screenshots/screen-state";
 
 const SAMPLE_IMAGE_PATH = path.join(__dirname, "../../assets/images/icon.png");
 const KEYBOARD_HEIGHT = 336;
+const GESTURE_DELAY_MS = 500;
 
 type Name = string | RegExp;
 
@@ -50,6 +51,11 @@ export function pressControl(name: Name): Step {
   return (page) => findControl(page, name).click();
 }
 
+/** Presses the control at `position`, in points from its top left corner. */
+export function pressControlAt(name: Name, position: { x: number; y: number }): Step {
+  return (page) => findControl(page, name).click({ position });
+}
+
 export function fillField(name: Name, text: string): Step {
   return (page) => findControl(page, name).fill(text);
 }
@@ -90,10 +96,12 @@ export function holdAndDrag(testId: Name, offset: { x: number; y: number }): Ste
   return async (page) => {
     const element = page.getByTestId(testId).first();
     await element.hover();
+    // A list ignores a press until it has measured its items.
+    await page.waitForTimeout(GESTURE_DELAY_MS);
     const { x, y, width, height } = (await element.boundingBox())!;
     await page.mouse.down();
     // A movement before the gesture activates cancels it.
-    await page.waitForTimeout(500);
+    await page.waitForTimeout(GESTURE_DELAY_MS);
     await page.mouse.move(x + width / 2 + offset.x, y + height / 2 + offset.y, { steps: 8 });
   };
 }

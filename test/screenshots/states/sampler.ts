@@ -1,10 +1,10 @@
 import type { ScreenState } from "@/test/screenshots/screen-state";
-import { holdAndDrag, openRecord, pressControl, waitForText } from "@/test/screenshots/steps";
+import { holdAndDrag, openRecord, pressControl, pressControlAt, waitForText } from "@/test/screenshots/steps";
 
 const openEditor = openRecord("/editor?recordId=");
 const pressSample = pressControl("Pick a shade from a photo");
 const openSampler = [openEditor, pressSample, waitForText("Tap a nail")];
-const tapPhoto = pressControl("Photo to pick a shade from");
+const tapPhoto = pressControlAt("Photo to pick a shade from", { x: 115, y: 200 });
 
 export const SAMPLER_STATES: ScreenState[] = [
   { name: "before-first-tap", isPrimary: true, steps: openSampler },

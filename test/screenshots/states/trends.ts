@@ -1,3 +1,4 @@
+import { DEFAULT_CURRENT_DATE } from "@/test/browser/support/open-preview";
 import { createQueryStates } from "@/test/screenshots/query-states";
 import type { ScreenState } from "@/test/screenshots/screen-state";
 import { executeSql, openPath, openRow, waitForText } from "@/test/screenshots/steps";
@@ -13,7 +14,7 @@ export const TRENDS_STATES: ScreenState[] = [
     changesData: true,
     steps: [
       // Visits are 21 days apart, and the last one was 21 days ago.
-      executeSql("UPDATE records SET date = date('now', 'localtime', (rowid * -21) || ' days')"),
+      executeSql(`UPDATE records SET date = date('${DEFAULT_CURRENT_DATE}', (rowid * -21) || ' days')`),
       ...openTrends,
       waitForText(/^Due today/),
     ],
