@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
-import { DoubleTapGuard } from "@/components/import/double-tap-guard";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { EmptyState } from "@/components/ui/empty-state";
 import { playHaptic } from "@/components/ui/haptics";
 import { ModalHeader } from "@/components/ui/headers";

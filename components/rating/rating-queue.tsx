@@ -1,8 +1,8 @@
 import difference from "lodash-es/difference";
 import { type ReactNode, useState } from "react";
-import { DoubleTapGuard } from "@/components/import/double-tap-guard";
 import { RatingPrompt, RatingSkeleton } from "@/components/rating/rating-prompt";
 import { Button } from "@/components/ui/button";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ModalHeader } from "@/components/ui/headers";
 import { closeScreen } from "@/components/ui/navigation";

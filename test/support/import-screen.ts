@@ -1,5 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
-import { DOUBLE_TAP_TIMEOUT_MS } from "@/components/import/double-tap-guard";
+import { DOUBLE_TAP_TIMEOUT_MS } from "@/components/ui/double-tap-guard";
 import { advanceTimers } from "@/test/support/render-app";
 
 /** Presses the first button named `name`. The grid renders the current month's header twice, once as a sticky copy. */
