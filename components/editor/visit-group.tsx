@@ -73,7 +73,7 @@ export function VisitGroup({ date, suggestedDate, dateError, salonName, nails }:
         <NameSheet
           table="salons"
           selectedNames={salonName === null ? [] : [salonName]}
-          onSelect={selectSalon}
+          onSelect={([name = null]) => selectSalon(name)}
           onDeselect={() => selectSalon(null)}
           onClose={closePicker}
         />

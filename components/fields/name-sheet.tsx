@@ -9,19 +9,20 @@ import { SearchField } from "@/components/ui/search-field";
 import { Sheet } from "@/components/ui/sheet";
 import { listNames, type NameTable } from "@/db/names";
 import { salonNameSchema, tagNameSchema } from "@/domain/field-schemas";
-import { collapseWhitespace, getNameKey, matchesSearch } from "@/domain/text";
+import { getNameKey, matchesSearch } from "@/domain/text";
+import { parseNameList, parseSingleName } from "@/domain/typed-names";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 
 const TABLE_OPTIONS = {
-  salons: { title: "Salon", noun: "salon", schema: salonNameSchema, optionRole: "radio" },
-  tags: { title: "Tags", noun: "tag", schema: tagNameSchema, optionRole: "checkbox" },
+  salons: { title: "Salon", noun: "salon", schema: salonNameSchema, parseText: parseSingleName, optionRole: "radio" },
+  tags: { title: "Tags", noun: "tag", schema: tagNameSchema, parseText: parseNameList, optionRole: "checkbox" },
 } as const;
 
 interface NameSheetProps {
   table: NameTable;
   selectedNames: readonly string[];
-  /** Returns the message to show when `name` cannot be selected. */
-  onSelect: (name: string) => string | undefined;
+  /** Returns the message to show when `names` cannot be selected. Only tags can be several at once. */
+  onSelect: (names: string[]) => string | undefined;
   onDeselect: (name: string) => void;
   onClose: () => void;
 }
@@ -31,7 +32,7 @@ interface NameSheetProps {
  * Closing it keeps a typed name, unless the text is a search that has matches.
  */
 export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose }: NameSheetProps): ReactNode {
-  const { title, noun, schema, optionRole } = TABLE_OPTIONS[table];
+  const { title, noun, schema, parseText, optionRole } = TABLE_OPTIONS[table];
   const namesQuery = useDatabaseQuery(listNames, table);
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
@@ -39,8 +40,10 @@ export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose 
   const names = uniqBy([...(namesQuery.data ?? []), ...selectedNames], getNameKey);
   const selectedKeys = new Set(selectedNames.map(getNameKey));
   const singleSelection = optionRole === "radio" ? selectedNames[0] : undefined;
-  const typedName = collapseWhitespace(text);
-  const existingName = names.find((name) => getNameKey(name) === getNameKey(typedName));
+  const typedNames = parseText(text, names);
+  const isBlank = typedNames.length === 0;
+  const isList = typedNames.length > 1;
+  const hasNewName = typedNames.some((name) => !names.includes(name));
   const options = names
     .filter((name) => matchesSearch(name, text))
     .map((name) => ({ key: name, title: name, isSelected: selectedKeys.has(getNameKey(name)) }));
@@ -50,9 +53,9 @@ export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose 
     setError(undefined);
   }
 
-  /** Returns false when `name` was refused. */
-  function selectName(name: string): boolean {
-    const message = schema.safeParse(name).error?.issues[0]?.message ?? onSelect(name);
+  /** Returns false when `newNames` were refused. */
+  function selectNames(newNames: string[]): boolean {
+    const message = schema.array().safeParse(newNames).error?.issues[0]?.message ?? onSelect(newNames);
     setError(message);
     if (message === undefined) {
       setText("");
@@ -65,16 +68,16 @@ export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose 
       onDeselect(name);
       changeText("");
     } else {
-      selectName(name);
+      selectNames([name]);
     }
   }
 
   function submitText(): boolean {
-    return typedName === "" || selectName(existingName ?? typedName);
+    return isBlank || selectNames(typedNames);
   }
 
   function closeSheet(): void {
-    const isSearch = existingName === undefined && options.length > 0;
+    const isSearch = !isList && hasNewName && options.length > 0;
     // Once the error is visible, a second attempt closes the sheet without the refused name.
     if (isSearch || error !== undefined || submitText()) {
       onClose();
@@ -95,12 +98,18 @@ export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose 
         onSubmitEditing={submitText}
       />
       <FieldError message={error} className="pt-0" />
-      {typedName !== "" && existingName === undefined && (
+      {(hasNewName || isList) && (
         <Card>
-          <ListRow title={`Add “${typedName}”`} icon="add" color="primary" trailing={null} onPress={submitText} />
+          <ListRow
+            title={`Add “${typedNames.join("”, “")}”`}
+            icon="add"
+            color="primary"
+            trailing={null}
+            onPress={submitText}
+          />
         </Card>
       )}
-      {typedName === "" && singleSelection !== undefined && (
+      {isBlank && singleSelection !== undefined && (
         <Card>
           <ListRow
             title={`No ${noun}`}
@@ -116,7 +125,7 @@ export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose 
           <OptionList
             options={options}
             optionRole={optionRole}
-            emptyMessage={typedName === "" ? `Type a name to add your first ${noun}.` : undefined}
+            emptyMessage={isBlank ? `Type a name to add your first ${noun}.` : undefined}
             onPress={pressOption}
           />
         )}

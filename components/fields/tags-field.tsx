@@ -6,9 +6,7 @@ import { Chip } from "@/components/ui/chip";
 import { FieldError } from "@/components/ui/field-error";
 import { Section } from "@/components/ui/section";
 import { listFrequentTagNames } from "@/db/editor-suggestions";
-import { listNames } from "@/db/names";
 import { tagNamesSchema } from "@/domain/field-schemas";
-import { parseTagNames } from "@/domain/tag-names";
 import { getNameKey } from "@/domain/text";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 
@@ -22,7 +20,6 @@ interface TagsFieldProps {
 /** The most used and the selected tags as chips, with a sheet for all others. It only produces valid lists. */
 export function TagsField({ tagNames, onChange }: TagsFieldProps): ReactNode {
   const frequentNames = useDatabaseQuery(listFrequentTagNames, SUGGESTED_TAG_COUNT).data ?? [];
-  const storedNames = useDatabaseQuery(listNames, "tags").data ?? [];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [error, setError] = useState<string>();
   const selectedKeys = new Set(tagNames.map(getNameKey));
@@ -55,7 +52,7 @@ export function TagsField({ tagNames, onChange }: TagsFieldProps): ReactNode {
         <NameSheet
           table="tags"
           selectedNames={tagNames}
-          onSelect={(text) => addTags(parseTagNames(text, storedNames))}
+          onSelect={addTags}
           onDeselect={removeTag}
           onClose={() => setIsSheetOpen(false)}
         />
