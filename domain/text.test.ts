@@ -7,6 +7,7 @@ import {
   matchesSearch,
   normalizeSearchText,
   truncateGraphemes,
+  sortByName,
 } from "@/domain/text";
 
 test.each([" CAFÉ ", "Cafe\u0301", "Ｃａｆé"])("the name %j has the same key as Café", (name) => {
@@ -74,4 +75,9 @@ test.each([
   [2000, "2,000 photos"],
 ])("the count %d is formatted as %j", (count, expected) => {
   expect(formatCount(count, "photo")).toBe(expected);
+});
+
+test("sortByName compares the numbers in names by value", () => {
+  const items = [{ name: "Trip 10" }, { name: "Trip 2" }];
+  expect(sortByName(items)).toEqual([{ name: "Trip 2" }, { name: "Trip 10" }]);
 });

@@ -50,9 +50,9 @@ export function normalizeSearchText(text: string): string {
     .normalize("NFC");
 }
 
-/** Returns `items` in alphabetical order, with "Été" under E, whereas SQLite sorts it after Z. Ties keep their order. */
+/** Returns `items` in alphabetical order. Unlike SQLite, it sorts "Été" under E and "Trip 2" before "Trip 10". */
 export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
-  return sortBy(items, ({ name }) => normalizeSearchText(name));
+  return sortBy(items, ({ name }) => normalizeSearchText(name).replace(/\d+/g, (digits) => digits.padStart(10, "0")));
 }
 
 /** Returns the entries of the comma-separated list `text` that are not blank, with collapsed whitespace. */
