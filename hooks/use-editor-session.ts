@@ -101,7 +101,7 @@ export function useEditorSession(options: EditorSessionOptions): EditorSession {
   async function saveDraft(commit: () => Promise<boolean>): Promise<SaveOutcome> {
     setSaveErrorMessage(undefined);
     const outcome = await commitAfterPhotos(commit).catch((error: unknown): SaveOutcome => {
-      setSaveErrorMessage(getUserMessage(error, "That didn’t save. Everything is still here, so try again."));
+      setSaveErrorMessage(getUserMessage(error, "That didn’t save. Nothing is lost, so try again."));
       return "failed";
     });
     if (outcome === "saved") {

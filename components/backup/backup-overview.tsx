@@ -103,7 +103,7 @@ function BackupFacts(): ReactNode {
         <ListRow
           icon="folder"
           title="You choose the folder"
-          subtitle="Topcoat sends the file nowhere. It goes wherever that folder is kept, even the cloud."
+          subtitle="The file goes wherever that folder is kept, even the cloud. Topcoat never sends it anywhere."
         />
         <ListRow icon="lock" title="The file isn’t encrypted" subtitle="Anyone who has it can see your journal." />
         <ListRow icon="clock" title="Never automatic" subtitle="Save a new backup now and then." />
