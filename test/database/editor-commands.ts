@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import cloneDeep from "lodash-es/cloneDeep";
 import pick from "lodash-es/pick";
@@ -23,6 +22,7 @@ import {
 import { defineCommand, NAME_ARBITRARY, selectItem } from "@/test/database/model-command";
 import { buildColor, buildPhoto } from "@/test/support/builders";
 import { seedIdeaDraft, storeRecordDraft } from "@/test/support/drafts";
+import { generateTestId } from "@/test/support/generate-test-id";
 
 const RECORD_FIELD_KEYS = ["salonName", "tagNames", "notes", "wearRating", "photos", "hexes"] as const;
 const BLANK_IDEA = { title: "", pin: "someday" as const, tagNames: [], photos: [], recordId: null };
@@ -140,7 +140,7 @@ export const EDIT_IDEA_COMMAND = defineCommand(
     ),
   },
   async (model, { device }, input) => {
-    const id = (input.origin !== "new" && selectItem(model[input.origin].keys(), input.index)) || randomUUID();
+    const id = (input.origin !== "new" && selectItem(model[input.origin].keys(), input.index)) || generateTestId();
     const { recordId, ...storedFields } = model.ideas.get(id) ?? BLANK_IDEA;
     const modelDraft = rebaseModelDraft<ModelIdeaFields>(storedFields, model.ideaDrafts.get(id));
     const { fields } = modelDraft;

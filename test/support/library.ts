@@ -1,11 +1,11 @@
-import { randomUUID } from "node:crypto";
 import type { LibraryAsset } from "@/domain/library-asset";
 import { createImportJob, type ImportJob } from "@/services/import-photos";
+import { generateTestId } from "@/test/support/generate-test-id";
 import type { TestAdapters } from "@/test/support/test-adapters";
 
 /** Returns an asset captured at `localTime` (`YYYY-MM-DDTHH:MM`), or an undated one. No storage can decode it. */
 export function buildAsset(localTime: string | null): LibraryAsset {
-  const id = `ph://${randomUUID()}`;
+  const id = `ph://${generateTestId()}`;
   return { id, uri: id, creationTime: localTime === null ? null : new Date(localTime).getTime() };
 }
 

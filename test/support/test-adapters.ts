@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto";
 import type { Adapters } from "@/adapters/adapters";
 import { createDatabase } from "@/db/database";
 import { createMemoryPhotoLibrary } from "@/dev/stand-ins/memory-photo-library";
 import { createMemoryReminderScheduler } from "@/dev/stand-ins/memory-reminder-scheduler";
 import type { StoreListing } from "@/domain/store-listing";
+import { generateTestId } from "@/test/support/generate-test-id";
 import { createMemoryBackupStorage } from "@/test/support/memory-backup-storage";
 import { createMemoryPhotoStorage } from "@/test/support/memory-photo-storage";
 import { createScriptedDialogs } from "@/test/support/scripted-dialogs";
@@ -35,7 +35,7 @@ function createDefaultAdapters(database: Adapters["database"]) {
     dialogs: createScriptedDialogs(),
     DatePicker: TestDatePicker,
     locale: { languageTag: "en-US", regionCode: "US", currencyCode: "USD", decimalSeparator: "." },
-    generateId: (): string => randomUUID(),
+    generateId: generateTestId,
     openSettings: jest.fn(async () => {}),
   } satisfies Adapters;
 }
