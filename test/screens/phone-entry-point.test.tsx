@@ -2,6 +2,8 @@ import { render, screen } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import { Directory, Paths } from "expo-file-system";
 import "@/main";
+import { advanceTimers } from "@/test/support/render-app";
+import { openSqlJsConnection } from "@/test/support/sql-js-connection";
 
 const mockExcludeDirectory = jest.fn(async (_url: string) => {});
 
@@ -55,9 +57,14 @@ jest.mock("@/components/app/app-root", () => {
 const [RootComponent] = jest.mocked(registerRootComponent).mock.lastCall!;
 
 test("main.tsx opens the Journal on storage that is excluded from iCloud backups", async () => {
+  // sql.js compiles its WebAssembly in real time, on first use.
+  await openSqlJsConnection();
+  // With real timers, the router and the queries would update the tree outside `act`, and after the test has ended.
+  jest.useFakeTimers();
   await render(<RootComponent />);
+  await advanceTimers();
 
-  expect(await screen.findByRole("heading", { name: "Journal" }, { timeout: 60_000 })).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: "Journal" })).toBeOnTheScreen();
   const photoDirectory = new Directory(Paths.document, "photos");
   expect(photoDirectory.exists).toBe(true);
   expect(mockExcludeDirectory.mock.calls).toEqual([[photoDirectory.uri], ["/mock/document/SQLite"]]);
