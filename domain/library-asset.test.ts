@@ -1,6 +1,12 @@
 import fc from "fast-check";
 import { groupAssets } from "@/domain/import-plan";
-import { appendAssets, formatMonthLabel, getCaptureDate } from "@/domain/library-asset";
+import {
+  appendAssets,
+  buildAssetKey,
+  formatMonthLabel,
+  getCaptureDate,
+  isAssetInJournal,
+} from "@/domain/library-asset";
 import { buildAsset, listCaptureTimes } from "@/test/support/library";
 
 const currentDate = "2025-03-10";
@@ -72,4 +78,8 @@ test("grouping puts every asset in exactly one group of its own date", () => {
       expect(actual.sort()).toEqual(expected.sort());
     }),
   );
+});
+
+test("an undated picked photo does not match an undated asset", () => {
+  expect(isAssetInJournal(buildAsset(null), new Set([buildAssetKey(null, null)]))).toBe(false);
 });

@@ -35,13 +35,21 @@ export function getCaptureTime({ creationTime }: LibraryAsset): string | null {
   return creationTime ? new Date(creationTime).toISOString() : null;
 }
 
-/** Android numbers its assets, so after a restore to another phone the id alone can match an unrelated photo. */
-export function buildAssetKey(assetId: string, captureTime: string | null): string {
+/**
+ * Identifies a photo in the journal. Android numbers its assets, so after a restore to another phone the id alone can
+ * match an unrelated photo. `assetId` is null for a photo from the system picker, which does not always report one.
+ */
+export function buildAssetKey(assetId: string | null, captureTime: string | null): string {
   return `${assetId} ${captureTime}`;
 }
 
-export function getAssetKey(asset: LibraryAsset): string {
-  return buildAssetKey(asset.id, getCaptureTime(asset));
+/** A picked photo is recognized by its EXIF time alone, which has whole seconds. */
+export function isAssetInJournal(asset: LibraryAsset, journalKeys: ReadonlySet<string>): boolean {
+  const captureTime = getCaptureTime(asset);
+  return (
+    journalKeys.has(buildAssetKey(asset.id, captureTime)) ||
+    (captureTime !== null && journalKeys.has(buildAssetKey(null, captureTime.replace(/\d{3}Z$/, "000Z"))))
+  );
 }
 
 export function formatMonthLabel(month: string): string {

@@ -1,12 +1,12 @@
 import { addDays } from "date-fns/addDays";
 import type { Adapters } from "@/adapters/adapters";
-import { listImportedAssetKeys } from "@/db/imported-assets";
+import { listJournalAssetKeys } from "@/db/journal-assets";
 import { getRecord } from "@/db/record-queries";
 import { upsertRecord } from "@/db/records";
 import { formatCalendarDate } from "@/domain/calendar-date";
 import { isLowDiskSpaceError } from "@/domain/errors";
 import { countAssets, groupAssets, type ImportGroup } from "@/domain/import-plan";
-import { getAssetKey, type LibraryAsset } from "@/domain/library-asset";
+import { isAssetInJournal, type LibraryAsset } from "@/domain/library-asset";
 import type { Photo } from "@/domain/photo";
 import { createBlankRecord } from "@/domain/record";
 import type { Settings } from "@/domain/settings";
@@ -112,11 +112,13 @@ async function importGroup(
   onAssetStart: (asset: LibraryAsset) => void,
 ): Promise<{ photoCount: number; failedAssets: LibraryAsset[] }> {
   const assetIds = group.assets.map((asset) => asset.id);
-  const importedKeys = await adapters.database.read((transaction) => listImportedAssetKeys(transaction, assetIds));
+  const journalKeys = new Set(
+    await adapters.database.read((transaction) => listJournalAssetKeys(transaction, assetIds)),
+  );
   const photos: Photo[] = [];
   const failedAssets: LibraryAsset[] = [];
   try {
-    for (const asset of group.assets.filter((candidate) => !importedKeys.includes(getAssetKey(candidate)))) {
+    for (const asset of group.assets.filter((candidate) => !isAssetInJournal(candidate, journalKeys))) {
       if (signal.aborted) {
         throw new Error(`The import was aborted before asset ${asset.id}`);
       }

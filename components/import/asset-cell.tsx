@@ -15,25 +15,25 @@ const MAX_OVERLAY_FONT_SCALE = 1.5;
 
 interface AssetCellProps {
   asset: LibraryAsset;
-  isImported: boolean;
+  isInJournal: boolean;
   currentDate: string;
 }
 
-export function AssetCell({ asset, isImported, currentDate }: AssetCellProps): ReactNode {
+export function AssetCell({ asset, isInJournal, currentDate }: AssetCellProps): ReactNode {
   const isSelected = useImportSelectionStore((selection) => selection.assets.has(asset.id));
   const captureTime = getCaptureDate(asset, currentDate) === null ? null : asset.creationTime;
   const label = captureTime ? `Photo, ${format(captureTime, "MMMM d, yyyy, h:mm a")}` : "Photo, no date";
   return (
     <Pressable
       role="checkbox"
-      aria-label={isImported ? `${label}, in your journal` : label}
+      aria-label={isInJournal ? `${label}, in your journal` : label}
       aria-checked={isSelected}
-      disabled={isImported}
+      disabled={isInJournal}
       onPress={() => (isSelected ? deselectAssets([asset]) : addToSelection([asset]))}
       className="flex-1"
     >
       <ImageFrame uri={asset.uri} className="flex-1" />
-      {isImported ? (
+      {isInJournal ? (
         <View className="absolute inset-0 items-center justify-center bg-scrim/60 p-1">
           <Text
             variant="footnote"

@@ -10,8 +10,8 @@ import { LoadFailure } from "@/components/ui/query-content";
 import { SCREEN_MARGIN } from "@/components/ui/screen";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useIsLargeText } from "@/components/ui/theme";
-import { listImportedAssetKeys } from "@/db/imported-assets";
-import { getAssetKey } from "@/domain/library-asset";
+import { listJournalAssetKeys } from "@/db/journal-assets";
+import { isAssetInJournal } from "@/domain/library-asset";
 import { useCurrentDate } from "@/hooks/use-clock";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { type LibraryAssets, useLibraryAssets } from "@/hooks/use-library-assets";
@@ -26,7 +26,7 @@ const MAX_RECYCLED_ROW_COUNT = 12;
 /** The library's photos of `year`, or of all years, by month. Give it a new `key` when `year` changes. */
 export function AssetGrid({ year, header }: { year: number | null; header: ReactElement | null }): ReactNode {
   const assets = useLibraryAssets(year);
-  const importedKeys = useDatabaseQuery(listImportedAssetKeys);
+  const journalKeys = useDatabaseQuery(listJournalAssetKeys);
   const list = assets.data;
 
   useEffect(() => {
@@ -36,11 +36,11 @@ export function AssetGrid({ year, header }: { year: number | null; header: React
     }
   }, [year, list]);
 
-  if (list && importedKeys.data && list.sections.length > 0) {
-    return <LoadedGrid list={list} importedKeys={new Set(importedKeys.data)} assets={assets} header={header} />;
+  if (list && journalKeys.data && list.sections.length > 0) {
+    return <LoadedGrid list={list} journalKeys={new Set(journalKeys.data)} assets={assets} header={header} />;
   }
-  const failedQuery = [importedKeys, assets].find((query) => query.hasFailed);
-  if (!failedQuery && !(list && importedKeys.data)) {
+  const failedQuery = [journalKeys, assets].find((query) => query.hasFailed);
+  if (!failedQuery && !(list && journalKeys.data)) {
     return <GridSkeleton />;
   }
   return (
@@ -63,12 +63,12 @@ export function AssetGrid({ year, header }: { year: number | null; header: React
 
 interface LoadedGridProps {
   list: AssetList;
-  importedKeys: ReadonlySet<string>;
+  journalKeys: ReadonlySet<string>;
   assets: LibraryAssets;
   header: ReactElement | null;
 }
 
-function LoadedGrid({ list, importedKeys, assets, header }: LoadedGridProps): ReactNode {
+function LoadedGrid({ list, journalKeys, assets, header }: LoadedGridProps): ReactNode {
   const { hasFailed, retry, loadMonth, loadNextPage } = assets;
   const items = list.sections.flatMap(getGridItems);
   const headerIndexes = range(items.length).filter((index) => items[index]?.type === "header");
@@ -79,9 +79,7 @@ function LoadedGrid({ list, importedKeys, assets, header }: LoadedGridProps): Re
     if (item.type === "header") {
       const { section } = item;
       const isComplete = isMonthComplete(list, section.month);
-      return (
-        <MonthHeader section={section} isComplete={isComplete} importedKeys={importedKeys} loadMonth={loadMonth} />
-      );
+      return <MonthHeader section={section} isComplete={isComplete} journalKeys={journalKeys} loadMonth={loadMonth} />;
     }
     return (
       <View className="flex-row gap-0.5 pb-0.5">
@@ -90,7 +88,7 @@ function LoadedGrid({ list, importedKeys, assets, header }: LoadedGridProps): Re
           return (
             <View key={index} className="aspect-square flex-1">
               {asset && (
-                <AssetCell asset={asset} isImported={importedKeys.has(getAssetKey(asset))} currentDate={currentDate} />
+                <AssetCell asset={asset} isInJournal={isAssetInJournal(asset, journalKeys)} currentDate={currentDate} />
               )}
             </View>
           );

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { addToSelection } from "@/components/import/add-to-selection";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { getAssetKey, type AssetSection, formatMonthLabel } from "@/domain/library-asset";
+import { isAssetInJournal, type AssetSection, formatMonthLabel } from "@/domain/library-asset";
 import type { LibraryAssets } from "@/hooks/use-library-assets";
 import { deselectAssets, useImportSelectionStore } from "@/store/import-selection";
 import { showErrorToast } from "@/store/toast";
@@ -12,14 +12,14 @@ interface MonthHeaderProps extends Pick<LibraryAssets, "loadMonth"> {
   section: AssetSection;
   /** False while later pages can add assets to `section`. */
   isComplete: boolean;
-  importedKeys: ReadonlySet<string>;
+  journalKeys: ReadonlySet<string>;
 }
 
-export function MonthHeader({ section, isComplete, importedKeys, loadMonth }: MonthHeaderProps): ReactNode {
+export function MonthHeader({ section, isComplete, journalKeys, loadMonth }: MonthHeaderProps): ReactNode {
   const { month } = section;
   // Holds the month, not a flag, because a recycled header keeps its state.
   const [loadingMonth, setLoadingMonth] = useState<string | null>(null);
-  const selectableAssets = section.assets.filter((asset) => !importedKeys.has(getAssetKey(asset)));
+  const selectableAssets = section.assets.filter((asset) => !isAssetInJournal(asset, journalKeys));
   const isAllSelected = useImportSelectionStore(
     (selection) => isComplete && selectableAssets.every((asset) => selection.assets.has(asset.id)),
   );
@@ -31,7 +31,7 @@ export function MonthHeader({ section, isComplete, importedKeys, loadMonth }: Mo
     }
     setLoadingMonth(month);
     loadMonth(month)
-      .then((assets) => addToSelection(assets.filter((asset) => !importedKeys.has(getAssetKey(asset)))))
+      .then((assets) => addToSelection(assets.filter((asset) => !isAssetInJournal(asset, journalKeys))))
       .finally(() => setLoadingMonth(null))
       .catch((error: unknown) => showErrorToast(error, "Couldn’t load the rest of this month. Try again."));
   }

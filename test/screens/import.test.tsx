@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { parseExifDateTime } from "@/domain/exif-date";
 import { getCaptureTime } from "@/domain/library-asset";
 import { buildPhoto, buildRecord } from "@/test/support/builders";
 import { pressControl } from "@/test/support/controls";
@@ -79,6 +80,17 @@ describe("selection", () => {
 
     expect(screen.getByRole("checkbox", { name: /May 6.*in your journal/ })).toBeDisabled();
     expect(screen.getByRole("button", { name: "Import 1 photo" })).toBeOnTheScreen();
+  });
+
+  test("a photo that was added in the editor is marked by its capture second", async () => {
+    seedLibrary(adapters, ["2023-05-06T11:00:07.480", "2023-05-06T11:00:08.100"]);
+    const takenAt = parseExifDateTime("2023:05:06 11:00:07");
+    await seedRecords(adapters, [buildRecord({ photos: [buildPhoto({ assetId: null, takenAt })] })]);
+    await openImport();
+
+    await findPhotos();
+
+    expect(screen.getAllByRole("checkbox", { name: /in your journal/ })).toHaveLength(1);
   });
 
   test("Select all and Deselect all cover a month that spans several pages", async () => {
