@@ -29,6 +29,12 @@ function findChromium(): string {
   return executablePath;
 }
 
+/** Returns the zone in which the local hour is now 12, so that the preview's running clock never crosses midnight. */
+function getNoonTimeZone(): string {
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? "" : "+"}${hoursBehindUtc}`;
+}
+
 // Workers load this file again, and inherit the variable from the main process.
 process.env.PREVIEW_RUN_ID ??= String(process.pid);
 
@@ -47,6 +53,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: "en-US",
+    timezoneId: getNoonTimeZone(),
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: findChromium(),

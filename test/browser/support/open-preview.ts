@@ -1,11 +1,14 @@
 import type { Page } from "@playwright/test";
 import type { PreviewQuery } from "@/dev/preview-parameters";
 
+/** The order and the dates of the demo journal's records depend on the current date. */
+export const DEFAULT_CURRENT_DATE = "2025-03-10";
+
 /** Opens `path` with the preview's query `parameters`. Without `dataset`, a test starts with the demo journal. */
 export async function openPreview(page: Page, path = "/", parameters: PreviewQuery = {}): Promise<void> {
-  const query = new URLSearchParams(Object.entries(parameters).map(([name, value]) => [name, String(value)]));
-  const separator = path.includes("?") ? "&" : "?";
-  await page.goto(query.size > 0 ? `${path}${separator}${query}` : path);
+  const entries = Object.entries({ currentDate: DEFAULT_CURRENT_DATE, ...parameters });
+  const query = new URLSearchParams(entries.map(([name, value]) => [name, String(value)]));
+  await page.goto(`${path}${path.includes("?") ? "&" : "?"}${query}`);
   await waitForPreview(page);
 }
 
