@@ -57,7 +57,11 @@ test("a record saved through the file chooser is found after a reload", async ({
   await getButton(page, "Back").click();
 
   await reloadPreview(page, "/");
-  await page.getByRole("searchbox", { name: "Search" }).fill("tortoise");
+  const searchField = page.getByRole("searchbox", { name: "Search" });
+  // The only card is also shown without a search, so a term without matches hides it first.
+  await searchField.fill("zebra");
+  await page.getByText("No matches").waitFor();
+  await searchField.fill("tortoise");
   await expect(getButton(page, /^March 10, 2025/).locator("img")).not.toHaveJSProperty("naturalWidth", 0);
 });
 

@@ -20,6 +20,7 @@ test("photos from May 2023 are imported, and rated from the reminder two weeks l
   await expect(page.getByRole("heading", { name: "1 of 2" })).toBeVisible();
   await pressButton("Wear: 4 stars");
   await pressButton("Next");
+  await page.getByRole("heading", { name: "2 of 2" }).waitFor();
   await pressButton("Later");
 
   await expect(page.getByLabel("May 27, 2023, 4 stars")).toBeVisible();

@@ -34,6 +34,8 @@ test("Most worn moves the most used polish to the top", async ({ page }) => {
   await page.getByRole("radio", { name: "Most worn" }).click();
 
   await expect(mostWornRow).toBeInViewport();
-  const [mostWornBox, nextBox] = await Promise.all([mostWornRow.boundingBox(), nextRow.boundingBox()]);
-  expect(mostWornBox?.y).toBeLessThan(nextBox?.y ?? 0);
+  // The list positions its recycled rows over several frames.
+  await expect
+    .poll(async () => (await mostWornRow.boundingBox())!.y - (await nextRow.boundingBox())!.y)
+    .toBeLessThan(0);
 });

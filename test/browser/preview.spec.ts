@@ -111,5 +111,7 @@ test.describe("query parameters", () => {
 test("a wide window shows the app at phone width", async ({ page }) => {
   await page.setViewportSize({ width: 1280, height: 900 });
   await openPreview(page, "/", { dataset: "empty" });
-  expect(await page.getByRole("tabpanel").first().boundingBox()).toEqual({ x: 445, y: 28, width: 390, height: 844 });
+  await expect
+    .poll(() => page.getByRole("tabpanel").first().boundingBox())
+    .toEqual({ x: 445, y: 28, width: 390, height: 844 });
 });

@@ -15,6 +15,7 @@ test("the Journal finds the manicures of a salon by its new name", async ({ page
   await expect(page.getByRole("button", { name: /^Zéphyr, \d+ manicures$/ })).toBeVisible();
 
   await page.getByRole("button", { name: "Back", exact: true }).click();
+  await page.waitForURL("/settings");
   await page.getByRole("button", { name: "Back", exact: true }).click();
   await page.getByRole("searchbox", { name: "Search" }).fill("zephyr");
   const cards = page.getByRole("button", { name: /^[A-Z][a-z]+ \d+, \d{4}/ });

@@ -61,10 +61,12 @@ test("Find by color saves the idea and searches for a shade from its photo", asy
   await page.getByLabel("Title").fill("Violet aura");
 
   await page.getByRole("button", { name: "Find by color" }).click();
+  await page.getByText("Tap a nail").waitFor();
   await page.getByTestId("photo-viewport").click();
   await page.getByRole("button", { name: "Find this shade" }).click();
 
   await expect(page.getByRole("button", { name: "Change shade" })).toBeVisible();
+  await page.waitForURL("/find-by-color?*");
   await page.getByRole("button", { name: "Back" }).click();
   await expect(page.getByRole("button", { name: /^Violet aura/ })).toBeVisible();
 });
