@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from "@playwright/test";
+import { installSynchronousHistory } from "@/test/browser/support/synchronous-history";
 
 function isExternalUrl({ protocol, hostname }: URL): boolean {
   return /^(http|ws)s?:$/.test(protocol) && hostname !== "localhost";
@@ -6,6 +7,10 @@ function isExternalUrl({ protocol, hostname }: URL): boolean {
 
 /** Playwright's `test`, failing on any console error, uncaught exception or request that leaves localhost. */
 export const test = baseTest.extend<{ pageErrors: string[] }>({
+  context: async ({ context }, runTest) => {
+    await context.addInitScript(installSynchronousHistory);
+    await runTest(context);
+  },
   pageErrors: [
     async ({ context }, runTest) => {
       const pageErrors: string[] = [];

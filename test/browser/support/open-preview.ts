@@ -12,10 +12,7 @@ export async function openPreview(page: Page, path = "/", parameters: PreviewQue
   await waitForPreview(page);
 }
 
-/**
- * Restarts the app on `currentPath`, with its stored data and parameters. The router changes the URL asynchronously,
- * and a change that is still pending would abort the reload.
- */
+/** Restarts the app on `currentPath`, with its stored data and parameters. The router sets the URL after rendering. */
 export async function reloadPreview(page: Page, currentPath: string): Promise<void> {
   await page.waitForURL(currentPath);
   await page.reload();
