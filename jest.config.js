@@ -61,6 +61,8 @@ module.exports = {
   testTimeout: 300_000,
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: "100%",
+  // A worker ends with a heap of about 1.5 GB, and freeing it can exceed the default of 500 ms on a busy machine.
+  workerGracefulExitTimeout: 5000,
   projects: [
     {
       ...sharedConfig,
