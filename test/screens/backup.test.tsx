@@ -41,7 +41,7 @@ describe("saving", () => {
   test("the screen says that the file is not encrypted and goes where its folder is kept", async () => {
     await openBackupScreen(CONTENT);
     await expectText("The file isn’t encrypted");
-    await expectText(/It goes wherever that folder is kept/);
+    await expectText(/The file goes wherever that folder is kept/);
   });
 
   test("the result names the content and the file", async () => {
