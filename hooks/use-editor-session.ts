@@ -72,16 +72,17 @@ export function useEditorSession(options: EditorSessionOptions): EditorSession {
 
   // A restored row is kept even without changes, because it can hold the last reference to a photo's file.
   const needsRow = hasChanges || isRestored || photoIntake.isBusy;
+  const isCommitting = status === "committing";
   const synchronizeRow = useEffectEvent(() => (needsRow ? storeRow() : deleteRow()));
   useEffect(() => {
     if (!isRowFrozen.current) {
       void synchronizeRow();
     }
-  }, [draft.content, needsRow, status]);
+  }, [draft.content, needsRow, isCommitting]);
 
   const disableGuard = useDiscardGuard({
     hasChanges: needsRow,
-    isLocked: status === "committing",
+    isLocked: isCommitting,
     onDiscard() {
       isRowFrozen.current = true;
       deleteRow();
