@@ -1,5 +1,5 @@
 import clamp from "lodash-es/clamp";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { openPhotoViewer } from "@/components/photos/open-photo-viewer";
 import { getPhotoLabel, PhotoCaption } from "@/components/photos/photo-caption";
@@ -30,6 +30,8 @@ export function PhotoPager({
   const windowWidth = useWindowDimensions().width;
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const [scrolledIndex, setScrolledIndex] = useState(0);
+  // The neighbors mount in a background render, so that the current photo decodes first.
+  const preloadDistance = useDeferredValue(1, 0);
   const width = measuredWidth || windowWidth;
   const currentIndex = clamp(scrolledIndex, 0, photos.length - 1);
 
@@ -53,7 +55,7 @@ export function PhotoPager({
             style={{ width, height }}
           >
             {/* A decoded photo takes about 12 MB, so only the current one and its neighbors are mounted. */}
-            {Math.abs(index - currentIndex) <= 1 && (
+            {Math.abs(index - currentIndex) <= preloadDistance && (
               <PhotoImage fileName={photo.fileName} resolution="full" className="flex-1" />
             )}
           </Pressable>

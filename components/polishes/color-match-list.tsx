@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { RecordCard } from "@/components/journal/record-card";
 import { PolishRow } from "@/components/polishes/polish-row";
 import { CollapsibleList } from "@/components/trends/collapsible-list";
+import { Deferred } from "@/components/ui/deferred";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryContent } from "@/components/ui/query-content";
 import { Section } from "@/components/ui/section";
@@ -12,6 +13,8 @@ import { formatWornCount } from "@/domain/polish-usage";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { findByColor, type PolishMatch } from "@/services/find-by-color";
 
+/** The cards that can be on screen before scrolling. */
+const INITIAL_CARD_COUNT = 4;
 const MAX_SAME_SHADE_DISTANCE = 0.01;
 const MAX_VERY_CLOSE_DISTANCE = 0.04;
 
@@ -49,13 +52,15 @@ export function ColorMatchList({ hex }: { hex: string }): ReactNode {
 
 function RecordRows({ records }: { records: readonly RecordSummary[] }): ReactNode {
   const isLargeText = useIsLargeText();
+  const cards = records.map((record) => (
+    <View key={record.id} className={isLargeText ? "w-full px-1.5" : "w-1/2 px-1.5"}>
+      <RecordCard record={record} dateStyle="medium" />
+    </View>
+  ));
   return (
     <View className="-mx-1.5 flex-row flex-wrap gap-y-3">
-      {records.map((record) => (
-        <View key={record.id} className={isLargeText ? "w-full px-1.5" : "w-1/2 px-1.5"}>
-          <RecordCard record={record} dateStyle="medium" />
-        </View>
-      ))}
+      {cards.slice(0, INITIAL_CARD_COUNT)}
+      <Deferred>{cards.slice(INITIAL_CARD_COUNT)}</Deferred>
     </View>
   );
 }
