@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { waitForDragHandle } from "@/test/browser/support/drag-handle";
 import { test } from "@/test/browser/support/fixtures";
 import { openPreview, reloadPreview } from "@/test/browser/support/open-preview";
 
@@ -17,6 +18,7 @@ function getVisualOrder(page) {
 
 async function dragIdea(page, title, targetTitle) {
   const handle = page.getByTestId(`drag-handle-${title}`);
+  await waitForDragHandle(handle);
   await handle.hover();
   const start = await handle.boundingBox();
   const target = await page.getByTestId(`drag-handle-${targetTitle}`).boundingBox();

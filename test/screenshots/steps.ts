@@ -96,8 +96,6 @@ export function holdAndDrag(testId: Name, offset: { x: number; y: number }): Ste
   return async (page) => {
     const element = page.getByTestId(testId).first();
     await element.hover();
-    // A list ignores a press until it has measured its items.
-    await page.waitForTimeout(GESTURE_DELAY_MS);
     const { x, y, width, height } = (await element.boundingBox())!;
     await page.mouse.down();
     // A movement before the gesture activates cancels it.
