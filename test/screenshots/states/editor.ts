@@ -42,6 +42,7 @@ export const EDITOR_STATES: ScreenState[] = [
   { name: "missing-photos", parameters: { photoStorageState: "failing" }, steps: [openEdit, waitForForm] },
   { name: "photo-menu", steps: [openEdit, pressControl(/^Photo 2 of/)] },
   { name: "salon-sheet", isPrimary: true, steps: [openNew, pressControl(/^Salon,/), waitForText("Studio Lunula")] },
+  { name: "tag-sheet", steps: [openNew, pressControl("Add tag"), fillField("Find or add a tag", "Wedding, Gala")] },
   { name: "currency-sheet", steps: [openNew, pressControl(/^Currency/)] },
   {
     name: "color-form",

@@ -32,5 +32,18 @@ export const IMPORT_STATES: ScreenState[] = [
     changesData: true,
     steps: [...selectPhotos, pressControl(/:52 [AP]M$/), pressImport, waitForText("couldn’t be imported")],
   },
+  {
+    name: "already-in-journal",
+    dataset: "empty",
+    changesData: true,
+    steps: [
+      ...selectPhotos,
+      pressImport,
+      pressControl("Done"),
+      waitForText(/^Imported$/),
+      openImport,
+      waitForText("In your journal"),
+    ],
+  },
   ...createQueryStates("/import"),
 ];
