@@ -89,10 +89,12 @@ describe("a polish", () => {
     expect(app.getPathname()).toBe("/polishes");
   });
 
-  test("returns to the polish that it was opened from", async () => {
+  test("Back retraces every polish, also one that was opened twice", async () => {
     await renderRoute("/polishes");
     await pressControl(/^Cherry/);
     await pressControl(/^Navy, Mochi, Together/);
+    await pressControl(/^Cherry, Éclat, Together/);
+    await pressControl("Back");
     await pressControl("Back");
     expect(screen.getByRole("button", { name: /^Navy, Mochi, Together/ })).toBeOnTheScreen();
   });
@@ -103,14 +105,17 @@ describe("a polish", () => {
     expect(screen.getByText(/^Add your base and top coats/)).toBeOnTheScreen();
   });
 
-  test.each(["", "Mix 50%50", "R&B #2 + 美甲?"])("opens when its code is '%s'", async (code) => {
-    await renderRoute("/polishes", [{ wearRating: 4, colors: [{ code }] }]);
-    await pressControl(/, wear 4/);
-    expect(screen.getByRole("group", { name: "1 Time worn" })).toBeOnTheScreen();
-  });
+  test.each(["", "Mix 50%50", "R&B #2 + 美甲?", "1/2 ../x", "(new) [2]"])(
+    "opens when its code is '%s'",
+    async (code) => {
+      await renderRoute("/polishes", [{ wearRating: 4, colors: [{ code }] }]);
+      await pressControl(/, wear 4/);
+      expect(screen.getByRole("group", { name: "1 Time worn" })).toBeOnTheScreen();
+    },
+  );
 
   test("that no record uses says so", async () => {
-    await renderRoute("/polish?key=unknown");
+    await renderRoute("/polish/unknown");
     expect(screen.getByRole("heading", { name: "Polish not in use" })).toBeOnTheScreen();
   });
 
@@ -172,7 +177,7 @@ describe("find by color", () => {
   });
 });
 
-test.each(["/polishes", "/polish?key=unknown", "/find-by-color?hex=C8102E", "/salon/unknown"])(
+test.each(["/polishes", "/polish/unknown", "/find-by-color?hex=C8102E", "/salon/unknown"])(
   "a failed load of %s offers Retry",
   async (url) => {
     await renderRoute(url, [], async ({ database }) => {

@@ -11,10 +11,7 @@ export const POLISHES_STATES: ScreenState[] = [
   {
     name: "detail",
     isPrimary: true,
-    steps: [
-      openRow("/polish?key=", "SELECT polish_key FROM colors WHERE code LIKE 'M01%'"),
-      waitForText("Find similar"),
-    ],
+    steps: [openRow("/polish/", "SELECT polish_key FROM colors WHERE code LIKE 'M01%'"), waitForText("Find similar")],
   },
   {
     name: "find-by-color",

@@ -3,6 +3,6 @@ import type { ReactNode } from "react";
 import { PolishScreen } from "@/components/polishes/polish-screen";
 
 export default function PolishRoute(): ReactNode {
-  const { key = "" } = useLocalSearchParams<{ key?: string }>();
+  const { key } = useLocalSearchParams<{ key: string }>();
   return <PolishScreen polishKey={key} />;
 }
