@@ -1,4 +1,5 @@
 import clamp from "lodash-es/clamp";
+import noop from "lodash-es/noop";
 import { type ReactNode, useId, useState } from "react";
 import { View } from "react-native";
 import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from "react-native-gesture-handler";
@@ -48,6 +49,8 @@ export function GradientSlider({ label, value, trackColors, thumbColor, onChange
           onAccessibilityAction={({ nativeEvent }) =>
             onChange(clamp(value + (nativeEvent.actionName === "increment" ? ADJUST_STEP : -ADJUST_STEP), 0, 1))
           }
+          // Without a handler, a VoiceOver double tap moves the thumb to the center.
+          onAccessibilityTap={noop}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           className="h-11 justify-center"
         >

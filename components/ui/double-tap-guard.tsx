@@ -20,5 +20,10 @@ export function DoubleTapGuard({ contentKey, children }: DoubleTapGuardProps): R
   }, [contentKey]);
 
   const isSeen = contentKey !== null && contentKey === seenKey;
-  return <View pointerEvents={isSeen ? "auto" : "box-only"}>{children}</View>;
+  // A flattened view would reinsert its children whenever `pointerEvents` changes, which drops screen reader focus.
+  return (
+    <View collapsable={false} pointerEvents={isSeen ? "auto" : "box-only"}>
+      {children}
+    </View>
+  );
 }

@@ -1,3 +1,4 @@
+import noop from "lodash-es/noop";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { playHaptic } from "@/components/ui/haptics";
@@ -44,6 +45,8 @@ export function StarRating({ label, value, onChange, starSize = 28 }: StarRating
       aria-valuetext={value === null ? "Not rated" : formatCount(value, "star")}
       accessibilityActions={ADJUST_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => adjustRating(nativeEvent.actionName === "increment" ? 1 : -1)}
+      // Without a handler, a VoiceOver double tap presses the star at the center.
+      onAccessibilityTap={noop}
       className="flex-row"
     >
       {RATING_VALUES.map((rating) => (
