@@ -77,7 +77,8 @@ export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose 
   }
 
   function closeSheet(): void {
-    const isSearch = !isList && hasNewName && options.length > 0;
+    // A typed list can only be a search for a stored name that contains a comma.
+    const isSearch = hasNewName && options.some((option) => !isList || option.title.includes(","));
     // Once the error is visible, a second attempt closes the sheet without the refused name.
     if (isSearch || error !== undefined || submitText()) {
       onClose();

@@ -5,6 +5,7 @@ import { addLibraryPhotos, renderEditor, saveAndReadRecord } from "@/test/suppor
 test.each([
   ["Wedding, Office", ["Wedding", "Office"]],
   ["Red, white", ["Red, white"]],
+  ["Red, wh", []],
 ])("typing %j beside a stored tag with a comma saves the tags %j", async (text, tagNames) => {
   const { adapters } = await renderEditor([buildRecord({ tagNames: ["Red, white"] })]);
   await addLibraryPhotos(adapters);
