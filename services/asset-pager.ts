@@ -1,4 +1,3 @@
-import sumBy from "lodash-es/sumBy";
 import type { Adapters } from "@/adapters/adapters";
 import { formatCalendarDate } from "@/domain/calendar-date";
 import { appendAssets, type AssetSection } from "@/domain/library-asset";
@@ -18,7 +17,7 @@ export interface AssetPager {
   loadNextPage(): Promise<AssetList>;
   /** Loads pages until the section of `month` has all its assets. */
   loadMonth(month: string): Promise<AssetList>;
-  /** Loads the first page, or updates the loaded assets without shortening the list, so that the scroll position survives. */
+  /** Loads the first page, or as many assets as were loaded before, so that the scroll position survives. */
   reload(): Promise<AssetList>;
 }
 
@@ -54,33 +53,13 @@ export function createAssetPager(
     return isMonthComplete(list, month) ? list : completeMonth(await appendPage(list, BULK_PAGE_SIZE), month);
   }
 
-  /**
-   * Reads the newest months again and reuses the older sections, so the cost does not depend on the length of `list`.
-   * Resolves to null when the last asset is not at the resulting offset, which means that an older section changed.
-   */
-  async function reloadNewestMonths(list: AssetList): Promise<AssetList | null> {
-    const newestSections = (await appendPage(EMPTY_LIST, BULK_PAGE_SIZE)).sections;
-    const reusedIndex = list.sections.findIndex((section) => section.month === newestSections.at(-1)?.month);
-    if (reusedIndex === -1) {
-      return null;
-    }
-    const sections = [...newestSections.slice(0, -1), ...list.sections.slice(reusedIndex)];
-    const nextOffset = sumBy(sections, (section) => section.assets.length);
-    const [lastAsset, nextAsset] = await photoLibrary.listAssets({ offset: nextOffset - 1, limit: 2, timeRange });
-    const isAligned = lastAsset?.id === sections.at(-1)?.assets.at(-1)?.id;
-    return isAligned ? { sections, nextOffset, isComplete: nextAsset === undefined } : null;
-  }
-
-  async function reloadList(list: AssetList): Promise<AssetList> {
-    const reloadedList = list.nextOffset > BULK_PAGE_SIZE ? await reloadNewestMonths(list) : null;
-    const limit = Math.max(PAGE_SIZE, list.nextOffset + (list.isComplete ? PAGE_SIZE : 0));
-    return reloadedList ?? appendPage(EMPTY_LIST, limit);
-  }
-
   return {
     loadNextPage: () => enqueueLoad(async (list) => (list.isComplete ? list : appendPage(list, PAGE_SIZE))),
     loadMonth: (month) => enqueueLoad((list) => completeMonth(list, month)),
-    reload: () => enqueueLoad(reloadList),
+    reload: () =>
+      enqueueLoad((list) =>
+        appendPage(EMPTY_LIST, Math.max(PAGE_SIZE, list.nextOffset + (list.isComplete ? PAGE_SIZE : 0))),
+      ),
   };
 }
 
