@@ -43,11 +43,15 @@ export function buildAssetKey(assetId: string | null, captureTime: string | null
   return `${assetId} ${captureTime}`;
 }
 
-/** A picked photo is recognized by its EXIF time alone, which has whole seconds. */
+export function isAssetImported(asset: LibraryAsset, journalKeys: ReadonlySet<string>): boolean {
+  return journalKeys.has(buildAssetKey(asset.id, getCaptureTime(asset)));
+}
+
+/** Also recognizes a picked photo, by its EXIF time. That has whole seconds, so the rest of a burst matches too. */
 export function isAssetInJournal(asset: LibraryAsset, journalKeys: ReadonlySet<string>): boolean {
   const captureTime = getCaptureTime(asset);
   return (
-    journalKeys.has(buildAssetKey(asset.id, captureTime)) ||
+    isAssetImported(asset, journalKeys) ||
     (captureTime !== null && journalKeys.has(buildAssetKey(null, captureTime.replace(/\d{3}Z$/, "000Z"))))
   );
 }

@@ -6,7 +6,7 @@ import { upsertRecord } from "@/db/records";
 import { formatCalendarDate } from "@/domain/calendar-date";
 import { isLowDiskSpaceError } from "@/domain/errors";
 import { countAssets, groupAssets, type ImportGroup } from "@/domain/import-plan";
-import { isAssetInJournal, type LibraryAsset } from "@/domain/library-asset";
+import { isAssetImported, type LibraryAsset } from "@/domain/library-asset";
 import type { Photo } from "@/domain/photo";
 import { createBlankRecord } from "@/domain/record";
 import type { Settings } from "@/domain/settings";
@@ -118,7 +118,7 @@ async function importGroup(
   const photos: Photo[] = [];
   const failedAssets: LibraryAsset[] = [];
   try {
-    for (const asset of group.assets.filter((candidate) => !isAssetInJournal(candidate, journalKeys))) {
+    for (const asset of group.assets.filter((candidate) => !isAssetImported(candidate, journalKeys))) {
       if (signal.aborted) {
         throw new Error(`The import was aborted before asset ${asset.id}`);
       }

@@ -7,7 +7,7 @@ import { ImageFrame } from "@/components/ui/photo-image";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { mergeClassNames } from "@/components/ui/theme";
-import { getCaptureDate, type LibraryAsset } from "@/domain/library-asset";
+import { getCaptureDate, isAssetImported, isAssetInJournal, type LibraryAsset } from "@/domain/library-asset";
 import { deselectAssets, useImportSelectionStore } from "@/store/import-selection";
 
 /** The cell has a fixed size, and the control's label carries the same text. */
@@ -15,12 +15,13 @@ const MAX_OVERLAY_FONT_SCALE = 1.5;
 
 interface AssetCellProps {
   asset: LibraryAsset;
-  isInJournal: boolean;
+  journalKeys: ReadonlySet<string>;
   currentDate: string;
 }
 
-export function AssetCell({ asset, isInJournal, currentDate }: AssetCellProps): ReactNode {
+export function AssetCell({ asset, journalKeys, currentDate }: AssetCellProps): ReactNode {
   const isSelected = useImportSelectionStore((selection) => selection.assets.has(asset.id));
+  const isInJournal = isAssetInJournal(asset, journalKeys);
   const captureTime = getCaptureDate(asset, currentDate) === null ? null : asset.creationTime;
   const label = captureTime ? `Photo, ${format(captureTime, "MMMM d, yyyy, h:mm a")}` : "Photo, no date";
   return (
@@ -28,12 +29,12 @@ export function AssetCell({ asset, isInJournal, currentDate }: AssetCellProps): 
       role="checkbox"
       aria-label={isInJournal ? `${label}, in your journal` : label}
       aria-checked={isSelected}
-      disabled={isInJournal}
+      disabled={isAssetImported(asset, journalKeys)}
       onPress={() => (isSelected ? deselectAssets([asset]) : addToSelection([asset]))}
       className="flex-1"
     >
       <ImageFrame uri={asset.uri} className="flex-1" />
-      {isInJournal ? (
+      {isInJournal && !isSelected ? (
         <View className="absolute inset-0 items-center justify-center bg-scrim/60 p-1">
           <Text
             variant="footnote"

@@ -11,7 +11,6 @@ import { SCREEN_MARGIN } from "@/components/ui/screen";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useIsLargeText } from "@/components/ui/theme";
 import { listJournalAssetKeys } from "@/db/journal-assets";
-import { isAssetInJournal } from "@/domain/library-asset";
 import { useCurrentDate } from "@/hooks/use-clock";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { type LibraryAssets, useLibraryAssets } from "@/hooks/use-library-assets";
@@ -87,9 +86,7 @@ function LoadedGrid({ list, journalKeys, assets, header }: LoadedGridProps): Rea
           const asset = item.assets[index];
           return (
             <View key={index} className="aspect-square flex-1">
-              {asset && (
-                <AssetCell asset={asset} isInJournal={isAssetInJournal(asset, journalKeys)} currentDate={currentDate} />
-              )}
+              {asset && <AssetCell asset={asset} journalKeys={journalKeys} currentDate={currentDate} />}
             </View>
           );
         })}

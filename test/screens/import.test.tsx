@@ -93,6 +93,17 @@ describe("selection", () => {
     expect(screen.getAllByRole("checkbox", { name: /in your journal/ })).toHaveLength(1);
   });
 
+  test("a photo that is marked only by its capture second can still be selected", async () => {
+    seedLibrary(adapters, ["2023-05-06T11:00:07.480"]);
+    const takenAt = parseExifDateTime("2023:05:06 11:00:07");
+    await seedRecords(adapters, [buildRecord({ photos: [buildPhoto({ assetId: null, takenAt })] })]);
+    await openImport();
+
+    await pressPhoto(/in your journal/);
+
+    expect(screen.getByRole("button", { name: "Import 1 photo" })).toBeOnTheScreen();
+  });
+
   test("Select all and Deselect all cover a month that spans several pages", async () => {
     seedLibrary(adapters, [...listCaptureTimes("2023-05-06T10:00", 700), "2023-04-30T23:59"]);
     await openImport();
