@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { QueryContent } from "@/components/ui/query-content";
 import { Screen } from "@/components/ui/screen";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollContent } from "@/components/ui/scroll-screen";
 import type { QueryResult } from "@/hooks/use-database-query";
 
 interface ListScreenProps<Data> {
@@ -17,14 +17,19 @@ interface ListScreenProps<Data> {
 /** A screen whose content scrolls by itself, with the loading, failure and empty states of its query. */
 export function ListScreen<Data>({ header, query, skeleton, emptyState, children }: ListScreenProps<Data>): ReactNode {
   const { data } = query;
-  if (data === undefined || data === null || (Array.isArray(data) && data.length === 0)) {
-    return (
-      <ScrollScreen header={header}>
-        <QueryContent query={query} skeleton={skeleton}>
-          {() => emptyState}
-        </QueryContent>
-      </ScrollScreen>
-    );
-  }
-  return <Screen header={header}>{children(data)}</Screen>;
+  const hasContent = data !== undefined && data !== null && !(Array.isArray(data) && data.length === 0);
+  // One `Screen` serves every state: a header that remounted would drop a press in progress.
+  return (
+    <Screen header={header}>
+      {hasContent ? (
+        children(data)
+      ) : (
+        <ScrollContent>
+          <QueryContent query={query} skeleton={skeleton}>
+            {() => emptyState}
+          </QueryContent>
+        </ScrollContent>
+      )}
+    </Screen>
+  );
 }

@@ -25,7 +25,7 @@ async function addLibraryPhotos(page: Page, filePaths: string[]): Promise<void> 
 async function saveRecord(page: Page): Promise<void> {
   await getButton(page, "Save").click();
   await page.waitForURL("/record/*");
-  await getButton(page, "Wear Again").waitFor();
+  await getButton(page, "Edit").waitFor();
 }
 
 /** Returns the size in each photo's row, the size of its decoded file, and whether the file has an EXIF segment. */

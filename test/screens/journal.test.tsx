@@ -42,6 +42,17 @@ describe("grid", () => {
     expect(app.getPathname()).toBe("/record/record");
   });
 
+  test("the header's buttons stay mounted when the records arrive, so a press is not lost", async () => {
+    const adapters = await createTestAdapters();
+    await renderApp({ adapters });
+    const settingsButton = await screen.findByRole("button", { name: "Settings" });
+
+    await act(() => seedRecords(adapters, [buildRecord()]));
+    await expectCards(["March 1, 2025"]);
+
+    expect(settingsButton).toBeOnTheScreen();
+  });
+
   test("a failed load offers Retry", async () => {
     const adapters = await createTestAdapters();
     await seedRecords(adapters, [buildRecord()]);

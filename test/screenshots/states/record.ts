@@ -2,7 +2,7 @@ import { createQueryStates } from "@/test/screenshots/query-states";
 import type { ScreenState } from "@/test/screenshots/screen-state";
 import { openRecord, pressControl, scrollToText, waitForText } from "@/test/screenshots/steps";
 
-const openNewest = [openRecord("/record/"), waitForText("Wear Again")];
+const openNewest = [openRecord("/record/"), waitForText(/^Wear$/)];
 
 export const RECORD_STATES: ScreenState[] = [
   { name: "full", isPrimary: true, steps: openNewest },
@@ -11,7 +11,7 @@ export const RECORD_STATES: ScreenState[] = [
   {
     name: "no-photo",
     dataset: "extreme",
-    steps: [openRecord("/record/", "shape = 'coffin'"), waitForText("Wear Again")],
+    steps: [openRecord("/record/", "shape = 'coffin'"), waitForText(/^Wear$/)],
   },
   { name: "source-link", steps: [openRecord("/record/", "source_record_id NOTNULL"), scrollToText("Worn again from")] },
   { name: "idea-link", steps: [...openNewest, scrollToText("From your wishlist")] },
