@@ -20,7 +20,7 @@ interface ColorCodeProps {
 /** A color's name in large type, with its brand and the nails that it goes on. */
 export function ColorCode({ color, letter, record }: ColorCodeProps): ReactNode {
   const name = getPolishName(color);
-  // A hex value alone means little to a technician, so it is followed by the color's everyday name.
+  // A hex value alone means little to a technician, so it is followed by its color family.
   const subtitle = name === color.hex ? getColorFamily(color.hex) : color.brand;
   const details = [subtitle !== name && subtitle, formatColorPositions(record.nails, color.id)].filter(Boolean);
   return (

@@ -89,7 +89,7 @@ describe("a polish", () => {
     expect(app.getPathname()).toBe("/polishes");
   });
 
-  test("Back retraces every polish, also one that was opened twice", async () => {
+  test("Back pops one screen at a time when a polish is in the stack twice", async () => {
     await renderRoute("/polishes");
     await pressControl(/^Cherry/);
     await pressControl(/^Navy, Mochi, Together/);

@@ -24,7 +24,7 @@ test("keeps the price, salon and notes private", async () => {
   expect(screen.queryByText(/68|Studio Iris|Rushed/)).toBeNull();
 });
 
-test("a color without a code shows its hex value and everyday name", async () => {
+test("a color without a code shows its hex value and color family", async () => {
   await renderSalonView({ photos: [], colors: [buildColor({ hex: "#14405C" })] });
   expect(await screen.findByLabelText("#14405C, Blue")).toBeOnTheScreen();
 });
