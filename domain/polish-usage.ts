@@ -2,7 +2,7 @@ import orderBy from "lodash-es/orderBy";
 import type { Polish } from "@/domain/color";
 import { getColorFamily } from "@/domain/color-family";
 import { sortByHue } from "@/domain/color-space";
-import { formatCount, matchesSearch } from "@/domain/text";
+import { formatCount, createSearchMatcher } from "@/domain/text";
 import { sortByWear, type WearStatistics } from "@/domain/wear-statistics";
 
 /** A polish, as it was entered in its newest record, and its statistics over the records that use it. */
@@ -34,9 +34,8 @@ export function searchPolishes(polishes: readonly PolishUsage[], searchText: str
   if (searchText.trim() === "") {
     return polishes;
   }
-  return polishes.filter(({ brand, code, hex }) =>
-    matchesSearch(`${brand} ${code || hex} ${getColorFamily(hex)}`, searchText),
-  );
+  const isMatch = createSearchMatcher(searchText);
+  return polishes.filter(({ brand, code, hex }) => isMatch(`${brand} ${code || hex} ${getColorFamily(hex)}`));
 }
 
 /** Returns the text that accompanies `getPolishName`: the brand when the name is the code, else the color family. */

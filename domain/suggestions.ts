@@ -1,6 +1,6 @@
 import uniqBy from "lodash-es/uniqBy";
 import { getPolishKey, type Polish } from "@/domain/color";
-import { getNameKey, matchesSearch } from "@/domain/text";
+import { getNameKey, createSearchMatcher } from "@/domain/text";
 
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -10,14 +10,16 @@ export function suggestNames(names: readonly string[], text: string): string[] {
   if (uniqueNames.includes(text.trim())) {
     return [];
   }
-  return uniqueNames.filter((name) => matchesSearch(name, text)).slice(0, MAX_SUGGESTION_COUNT);
+  return uniqueNames.filter(createSearchMatcher(text)).slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** Returns the first of `polishes` whose brand and code complete the typed ones, or none once one is filled in. */
 export function suggestPolishes(polishes: readonly Polish[], typedPolish: Polish): Polish[] {
   const { brand, code, hex } = typedPolish;
+  const isBrandMatch = createSearchMatcher(brand);
+  const isCodeMatch = createSearchMatcher(code);
   const matches = polishes.filter(
-    (polish) => polish.code !== "" && matchesSearch(polish.brand, brand) && matchesSearch(polish.code, code),
+    (polish) => polish.code !== "" && isBrandMatch(polish.brand) && isCodeMatch(polish.code),
   );
   const isFilledIn = matches.some((polish) => getPolishKey(polish) === getPolishKey(typedPolish) && polish.hex === hex);
   return isFilledIn || (brand + code).trim() === "" ? [] : matches.slice(0, MAX_SUGGESTION_COUNT);

@@ -4,7 +4,7 @@ import {
   exceedsLength,
   formatCount,
   getNameKey,
-  matchesSearch,
+  createSearchMatcher,
   normalizeSearchText,
   truncateGraphemes,
   sortByName,
@@ -33,7 +33,7 @@ test.each([
   ["istanbul", "İSTANBUL"],
   ["οδοσ", "ΟΔΟΣ"],
 ])("the query %j matches %j", (query, text) => {
-  expect(matchesSearch(text, query)).toBe(true);
+  expect(createSearchMatcher(query)(text)).toBe(true);
 });
 
 test.each([
@@ -41,7 +41,7 @@ test.each([
   ["シ", "ジェル"],
   ["мои", "мой"],
 ])("the query %j does not match %j, whose mark makes a different letter", (query, text) => {
-  expect(matchesSearch(text, query)).toBe(false);
+  expect(createSearchMatcher(query)(text)).toBe(false);
 });
 
 test("composed and decomposed text normalize equally", () => {

@@ -78,12 +78,13 @@ export function getTermSpellings(term: string): string[] {
   return number === undefined ? [term] : [`${letters}${number}`, `${letters}-${number}`, ` ${letters} ${number}`];
 }
 
-/** Returns true when `text` contains every term of `query`. */
-export function matchesSearch(text: string, query: string): boolean {
-  const searchedText = ` ${normalizeSearchText(text)}`;
-  return getSearchTerms(query).every((term) =>
-    getTermSpellings(term).some((spelling) => searchedText.includes(spelling)),
-  );
+/** Parses `query` once, and returns a predicate that is true when a text contains every term. */
+export function createSearchMatcher(query: string): (text: string) => boolean {
+  const spellingsByTerm = getSearchTerms(query).map(getTermSpellings);
+  return (text) => {
+    const searchedText = ` ${normalizeSearchText(text)}`;
+    return spellingsByTerm.every((spellings) => spellings.some((spelling) => searchedText.includes(spelling)));
+  };
 }
 
 export function exceedsLength(text: string, maxGraphemeCount: number): boolean {

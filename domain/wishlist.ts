@@ -1,5 +1,5 @@
 import type { Idea, IdeaPin } from "@/domain/idea";
-import { matchesSearch } from "@/domain/text";
+import { createSearchMatcher } from "@/domain/text";
 
 export interface IdeaMove {
   ideaId: string;
@@ -9,7 +9,8 @@ export interface IdeaMove {
 }
 
 export function searchIdeas(ideas: readonly Idea[], query: string): Idea[] {
-  return ideas.filter(({ title, notes, tagNames }) => matchesSearch([title, notes, ...tagNames].join(" "), query));
+  const isMatch = createSearchMatcher(query);
+  return ideas.filter(({ title, notes, tagNames }) => isMatch([title, notes, ...tagNames].join(" ")));
 }
 
 /** Returns the open `ideas` after `move`. Only the order among ideas with the same pin is significant. */

@@ -4,7 +4,7 @@ import { OptionList } from "@/components/fields/option-list";
 import { SearchField } from "@/components/ui/search-field";
 import { Sheet } from "@/components/ui/sheet";
 import { CURRENCY_NAMES } from "@/domain/currency-names";
-import { matchesSearch } from "@/domain/text";
+import { createSearchMatcher } from "@/domain/text";
 import { useSettings } from "@/hooks/use-settings";
 
 interface CurrencySheetProps {
@@ -33,8 +33,9 @@ export function CurrencySheet({ isVisible, value, onSelect, onClose }: CurrencyS
 function CurrencyList({ value, onSelect }: Pick<CurrencySheetProps, "value" | "onSelect">): ReactNode {
   const { defaultCurrency } = useSettings();
   const [searchText, setSearchText] = useState("");
+  const isMatch = createSearchMatcher(searchText);
   const options = Object.entries(CURRENCY_NAMES)
-    .filter(([code, name]) => matchesSearch(`${code} ${name}`, searchText))
+    .filter(([code, name]) => isMatch(`${code} ${name}`))
     .map(([code, name]) => ({ key: code, title: name, subtitle: code, isSelected: code === value }));
   const typedCode = searchText.trim().toUpperCase();
   return (

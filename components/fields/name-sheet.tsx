@@ -9,7 +9,7 @@ import { SearchField } from "@/components/ui/search-field";
 import { Sheet } from "@/components/ui/sheet";
 import { listNames, type NameTable } from "@/db/names";
 import { salonNameSchema, tagNameSchema } from "@/domain/field-schemas";
-import { getNameKey, matchesSearch } from "@/domain/text";
+import { getNameKey, createSearchMatcher } from "@/domain/text";
 import { parseNameList, parseSingleName } from "@/domain/typed-names";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 
@@ -45,7 +45,7 @@ export function NameSheet({ table, selectedNames, onSelect, onDeselect, onClose 
   const isList = typedNames.length > 1;
   const hasNewName = typedNames.some((name) => !names.includes(name));
   const options = names
-    .filter((name) => matchesSearch(name, text))
+    .filter(createSearchMatcher(text))
     .map((name) => ({ key: name, title: name, isSelected: selectedKeys.has(getNameKey(name)) }));
 
   function changeText(newText: string): void {

@@ -10,7 +10,7 @@ import { SearchField } from "@/components/ui/search-field";
 import { Text } from "@/components/ui/text";
 import type { NameTable } from "@/db/names";
 import { formatUsage, type NameUsage } from "@/domain/name-usage";
-import { matchesSearch } from "@/domain/text";
+import { createSearchMatcher } from "@/domain/text";
 
 const MIN_SEARCHABLE_COUNT = 8;
 
@@ -27,8 +27,8 @@ export function NameList({ table, usages, hint, contentContainerStyle, onPress }
   const { noun } = NAME_LABELS[table];
   const [searchText, setSearchText] = useState("");
   const deferredSearchText = useDeferredValue(searchText);
-  const matches =
-    deferredSearchText === "" ? usages : usages.filter(({ name }) => matchesSearch(name, deferredSearchText));
+  const isMatch = createSearchMatcher(deferredSearchText);
+  const matches = deferredSearchText === "" ? usages : usages.filter(({ name }) => isMatch(name));
 
   return (
     <FlashList

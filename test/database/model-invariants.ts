@@ -1,6 +1,6 @@
 import pick from "lodash-es/pick";
 import { listJournalPage } from "@/db/journal";
-import { matchesSearch } from "@/domain/text";
+import { createSearchMatcher } from "@/domain/text";
 import type { Model } from "@/test/database/journal-model";
 import { readJournalState } from "@/test/support/journal-state";
 import type { TestDevice } from "@/test/support/test-device";
@@ -37,7 +37,7 @@ async function expectSearchToMatchModel({ database }: TestDevice, model: Model) 
   for (const searchText of SEARCH_TEXTS) {
     const page = await database.read((transaction) => listJournalPage(transaction, { searchText }, { limit: 1000 }));
     const expectedRecords = [...model.records].filter(([, { salonName, notes, tagNames }]) =>
-      matchesSearch([salonName, notes, ...tagNames].join(" "), searchText),
+      createSearchMatcher(searchText)([salonName, notes, ...tagNames].join(" ")),
     );
     expect(page.map(({ id }) => id).sort()).toEqual(expectedRecords.map(([id]) => id).sort());
   }
